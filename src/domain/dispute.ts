@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { dateKeySchema } from './localTime';
+import { recordSchema } from './record';
+import { limitedText, optionalText } from './text';
+
+export const NAME_LIMIT = 60;
+export const SOURCE_LIMIT = 100;
+export const DISPUTE_STATUSES = ['active', 'closed'] as const;
+
+export const disputeFieldsSchema = z.object({
+  name: limitedText(NAME_LIMIT).min(1, 'required'),
+  sourceDescription: optionalText(SOURCE_LIMIT),
+  startDate: dateKeySchema,
+  status: z.enum(DISPUTE_STATUSES),
+});
+export type DisputeFields = z.infer<typeof disputeFieldsSchema>;
+
+export const disputeSchema = recordSchema.extend(disputeFieldsSchema.shape);
+export type Dispute = z.infer<typeof disputeSchema>;

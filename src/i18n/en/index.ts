@@ -1,0 +1,3 @@
+export { document } from './document';
+export { terms } from './terms';
+export { transfer } from './transfer';

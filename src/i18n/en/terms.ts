@@ -1,0 +1,53 @@
+/** Words that the screens, the summary and the PDF share. */
+export const terms = {
+  appName: 'Noise Log',
+  reference: 'reference',
+  notMeasured: 'not measured',
+  events: '{{count, number}} events',
+  events_one: '1 event',
+  nights: '{{count, number}} nights',
+  nights_one: '1 night',
+  minutes: '{{count, number}} minutes',
+  minutes_one: '1 minute',
+  underMinute: 'under 1 minute',
+  range: '{{from}} – {{to}}',
+  unit: { hours: ' h', minutes: ' min', seconds: ' s' },
+  /** date-fns patterns. */
+  dateFormat: {
+    full: 'd MMM yyyy',
+    compact: 'd MMM yyyy',
+    weekday: 'EEE, d MMM yyyy',
+    monthDay: 'd MMM',
+  },
+  type: {
+    footsteps: 'Footsteps',
+    impact: 'Impact',
+    furniture: 'Furniture',
+    voices: 'Voices',
+    music_tv: 'Music / TV',
+    appliance: 'Appliance',
+    pet: 'Pet',
+    other: 'Other',
+    none: 'No type',
+  },
+  step: {
+    office: 'Told the office',
+    center: 'Called the center',
+    visit: 'Visit',
+    measurement: 'Official measurement',
+    other: 'Other step',
+  },
+  pattern: {
+    plain: '{{percent}}% of noise was logged between {{from}} and {{to}}.',
+    weekdays: '{{percent}}% of noise was logged between {{from}} and {{to}}, mostly on weekdays.',
+    weekends: '{{percent}}% of noise was logged between {{from}} and {{to}}, mostly on weekends.',
+  },
+  mark: {
+    manual: 'manual',
+    edited: 'edited',
+    noMic: 'no microphone',
+    offset: 'dB offset',
+    entered: 'entered {{at}}',
+    first: 'first logged as {{at}}, {{duration}}',
+  },
+} as const;

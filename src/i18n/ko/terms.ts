@@ -1,0 +1,53 @@
+import type { Translation } from '../catalogue';
+import type { terms as english } from '../en/terms';
+
+export const terms: Translation<typeof english> = {
+  appName: '소음일지',
+  reference: '참고용',
+  notMeasured: '측정값 없음',
+  events: '{{count, number}}건',
+  nights: '{{count, number}}일',
+  minutes: '{{count, number}}분',
+  underMinute: '1분 미만',
+  range: '{{from}} ~ {{to}}',
+  unit: { hours: '시간', minutes: '분', seconds: '초' },
+  dateFormat: {
+    full: 'yyyy년 M월 d일',
+    compact: 'yyyy. M. d.',
+    weekday: 'yyyy년 M월 d일 (EEE)',
+    monthDay: 'M월 d일',
+  },
+  type: {
+    footsteps: '발소리',
+    impact: '충격음',
+    furniture: '가구 소리',
+    voices: '말소리',
+    music_tv: '음악·TV',
+    appliance: '가전제품',
+    pet: '반려동물',
+    other: '기타',
+    none: '미분류',
+  },
+  step: {
+    office: '관리사무소에 알림',
+    center: '센터 전화 상담',
+    visit: '방문 상담',
+    measurement: '공식 소음 측정',
+    other: '기타 조치',
+  },
+  pattern: {
+    plain: '소음의 {{percent}}%가 {{from}}~{{to}} 사이에 기록되었습니다.',
+    weekdays:
+      '소음의 {{percent}}%가 {{from}}~{{to}} 사이에 기록되었으며, 주로 평일에 발생했습니다.',
+    weekends:
+      '소음의 {{percent}}%가 {{from}}~{{to}} 사이에 기록되었으며, 주로 주말에 발생했습니다.',
+  },
+  mark: {
+    manual: '직접 입력',
+    edited: '수정됨',
+    noMic: '마이크 미사용',
+    offset: 'dB 보정',
+    entered: '{{at}} 입력',
+    first: '최초 기록 {{at}}, {{duration}}',
+  },
+};

@@ -1,0 +1,90 @@
+import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
+import { ko } from 'date-fns/locale/ko';
+import type { TFunction } from 'i18next';
+import type { NoiseType } from '@/domain/event';
+import { clockOf, dateOf, noonOf, type DateKey, type Timestamp } from '@/domain/localTime';
+import type { Pattern } from '@/domain/pattern';
+import type { Period } from '@/domain/period';
+import type { Language } from '@/domain/settings';
+import type { terms } from './en';
+import { i18n } from './i18n';
+
+type DateStyle = keyof typeof terms.dateFormat;
+
+/** Dates, lengths and figures in one language. The report's may differ from the app's. */
+export interface Wording {
+  language: Language;
+  t: TFunction;
+  /** Short names, Monday first. */
+  weekdays: readonly string[];
+  number(value: number): string;
+  date(date: DateKey, style?: DateStyle): string;
+  dateTime(at: Timestamp): string;
+  period(period: Period, style?: DateStyle): string;
+  /** "1 min 5 s" */
+  duration(seconds: number): string;
+  /** A total, rounded: "12 minutes" or "under 1 minute". */
+  minutes(seconds: number): string;
+  type(type: NoiseType | null): string;
+  sentence(pattern: Pattern): string;
+}
+
+/** "≈62.5". Whoever shows it puts "reference" beside it or in its heading. */
+export const approx = (db: number): string => `≈${db.toFixed(1)}`;
+/** "+3" or "−2.5" */
+export const signed = (value: number): string =>
+  `${value < 0 ? '−' : value > 0 ? '+' : ''}${Math.abs(value)}`;
+export const twoDigits = (value: number): string => String(value).padStart(2, '0');
+/** "22:00". The hour 24 stays "24:00", and 25 is "01:00". */
+export const hourLabel = (hour: number): string => `${twoDigits(hour > 24 ? hour - 24 : hour)}:00`;
+
+function createWording(language: Language): Wording {
+  const t = i18n.getFixedT(language);
+  const locale = language === 'ko' ? ko : enUS;
+  // Read once: a report words thousands of rows, and each lookup is slow without a JIT.
+  const { unit, dateFormat, type } = t('terms', { returnObjects: true });
+  const numbers = new Intl.NumberFormat(language);
+  const date = (key: DateKey, style: DateStyle = 'full'): string =>
+    format(noonOf(key), dateFormat[style], { locale });
+
+  return {
+    language,
+    t,
+    weekdays: ([1, 2, 3, 4, 5, 6, 0] as const).map((day) =>
+      locale.localize.day(day, { width: 'abbreviated' }),
+    ),
+    number: (value) => numbers.format(value),
+    date,
+    dateTime: (at) => `${date(dateOf(at), 'compact')} ${clockOf(at)}`,
+    period: ({ from, to }, style) =>
+      from === to
+        ? date(from, style)
+        : t('terms.range', { from: date(from, style), to: date(to, style) }),
+    duration: (total) => {
+      const parts: string[] = [];
+      const hours = Math.floor(total / 3600);
+      const minutes = Math.floor(total / 60) % 60;
+      if (hours > 0) parts.push(hours + unit.hours);
+      if (minutes > 0) parts.push(minutes + unit.minutes);
+      if (total % 60 > 0 || total === 0) parts.push((total % 60) + unit.seconds);
+      return parts.join(' ');
+    },
+    minutes: (seconds) =>
+      seconds < 60
+        ? t('terms.underMinute')
+        : t('terms.minutes', { count: Math.round(seconds / 60) }),
+    type: (key) => type[key ?? 'none'],
+    sentence: ({ startHour, percent, lean }) =>
+      t(`terms.pattern.${lean ?? 'plain'}`, {
+        percent,
+        from: hourLabel(startHour),
+        to: hourLabel(startHour + 2),
+      }),
+  };
+}
+
+const wordings: Partial<Record<Language, Wording>> = {};
+
+export const wordingFor = (language: Language): Wording =>
+  (wordings[language] ??= createWording(language));

@@ -1,0 +1,46 @@
+import type { Dispute } from '@/domain/dispute';
+import type { NoiseEvent } from '@/domain/event';
+import type { DateKey } from '@/domain/localTime';
+import type { EventLog } from '@/domain/log';
+import type { Settings } from '@/domain/settings';
+import type { Step } from '@/domain/step';
+
+export interface DisputeList {
+  /** Oldest first. */
+  disputes: readonly Dispute[];
+  /** Stored disputes that could not be read. They are left as they are. */
+  unreadable: number;
+}
+
+/** Whole dates, newest first, until both bounds are met or the log ends. */
+export interface RecentWindow {
+  since: DateKey;
+  atLeast: number;
+}
+
+/**
+ * The on-device store. Each save adds or replaces by id, so it is safe to retry, and has lasted
+ * once it resolves. Failures reject with a `Fault`.
+ */
+export interface Repository {
+  loadSettings(): Promise<Settings>;
+  saveSettings(changes: Partial<Settings>): Promise<Settings>;
+
+  listDisputes(): Promise<DisputeList>;
+  saveDispute(dispute: Dispute): Promise<void>;
+  /** Removes its events and steps in the same write. */
+  deleteDispute(disputeId: string): Promise<void>;
+
+  listEvents(disputeId: string, window?: RecentWindow): Promise<EventLog>;
+  saveEvent(event: NoiseEvent): Promise<void>;
+  /** All or none. */
+  saveEvents(disputeId: string, events: readonly NoiseEvent[]): Promise<void>;
+  deleteEvent(event: NoiseEvent): Promise<void>;
+
+  /** Oldest first. */
+  listSteps(disputeId: string): Promise<readonly Step[]>;
+  saveSteps(disputeId: string, steps: readonly Step[]): Promise<void>;
+  deleteStep(step: Step): Promise<void>;
+
+  deleteAll(): Promise<void>;
+}
