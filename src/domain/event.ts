@@ -40,7 +40,7 @@ const timingSchema = z.object({
 });
 export type Timing = z.infer<typeof timingSchema>;
 
-export const eventSchema = recordSchema
+const eventRules = recordSchema
   .extend({
     disputeId: idSchema,
     ...timingSchema.shape,
@@ -62,6 +62,8 @@ export const eventSchema = recordSchema
     path: ['peakDb'],
     error: 'levelWithoutMeasurement',
   });
+/** Compiled, since every stored or restored event passes through it. */
+export const eventSchema = z.compile(eventRules);
 export type NoiseEvent = z.infer<typeof eventSchema>;
 
 const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);

@@ -1,5 +1,6 @@
 export type FaultCode =
   | 'storeUnreadable'
+  | 'settingsDamaged'
   | 'storeNewer'
   | 'storeWrite'
   | 'storeFull'
@@ -7,7 +8,7 @@ export type FaultCode =
   | 'tooManySteps'
   | 'printFailed'
   | 'printTimeout'
-  | 'printBusy'
+  | 'backupTooLarge'
   | 'fileWrite'
   | 'fileRead'
   | 'shareFailed'
@@ -21,6 +22,15 @@ export class Fault extends Error {
   constructor(code: FaultCode, cause?: unknown) {
     super(code, { cause });
     this.code = code;
+  }
+}
+
+/** Names the cause of whatever the work throws. */
+export async function failingAs<T>(code: FaultCode, work: () => T | Promise<T>): Promise<T> {
+  try {
+    return await work();
+  } catch (error) {
+    throw error instanceof Fault ? error : new Fault(code, error);
   }
 }
 

@@ -96,3 +96,7 @@ export function figuresOf(days: readonly Day[], period: Period): Figures {
     pattern: patternOf(byHour, weekendCount),
   };
 }
+
+/** A cell's step on a heat grid's ramp: 0 for none, then 1 to 4. */
+export const heatLevel = (count: number, most: number): number =>
+  count === 0 ? 0 : Math.ceil((count / most) * 4);

@@ -1,6 +1,7 @@
 import { compareEvents, type NoiseEvent } from './event';
 import { dateOf, type DateKey } from './localTime';
 import type { Period } from './period';
+import { withoutRecord } from './record';
 
 /** A dispute's events, or the newest of them. */
 export interface EventLog {
@@ -35,29 +36,34 @@ export function eventsIn(events: readonly NoiseEvent[], { from, to }: Period): N
   );
 }
 
-/** Puts events into an ordered list, in place of any with the same id, without sorting it anew. */
-export function withEvents(
-  events: readonly NoiseEvent[],
-  saved: readonly NoiseEvent[],
-): NoiseEvent[] {
-  const ids = new Set(saved.map(({ id }) => id));
-  const kept = events.filter(({ id }) => !ids.has(id));
-  const merged: NoiseEvent[] = [];
+/** Merges one ordered list into another, in place. It costs only as much as the two overlap. */
+export function mergeInto(events: NoiseEvent[], added: readonly NoiseEvent[]): NoiseEvent[] {
+  if (added.length === 0) return events;
+  const tail = events.splice(firstIndex(events, (other) => compareEvents(other, added[0]) > 0));
   let next = 0;
-  for (const event of [...saved].sort(compareEvents)) {
-    const place = firstIndex(kept, (other) => compareEvents(other, event) > 0, next);
-    while (next < place) merged.push(kept[next++]);
-    merged.push(event);
+  for (const event of added) {
+    if (next < tail.length) {
+      const place = firstIndex(tail, (other) => compareEvents(other, event) > 0, next);
+      while (next < place) events.push(tail[next++]);
+    }
+    events.push(event);
   }
-  return merged.concat(kept.slice(next));
+  while (next < tail.length) events.push(tail[next++]);
+  return events;
 }
 
+export const eventsSince = (events: readonly NoiseEvent[], since: DateKey | null): NoiseEvent[] =>
+  events.slice(firstIndex(events, (event) => dateOf(event.startedAt) >= (since ?? '')));
+
 export function logWith(log: EventLog, saved: readonly NoiseEvent[]): EventLog {
-  const events = withEvents(log.events, saved);
-  const first = firstIndex(events, (event) => dateOf(event.startedAt) >= (log.since ?? ''));
-  return { ...log, events: events.slice(first) };
+  const ids = new Set(saved.map(({ id }) => id));
+  const kept = log.events.filter(({ id }) => !ids.has(id));
+  return {
+    ...log,
+    events: mergeInto(kept, eventsSince([...saved].sort(compareEvents), log.since)),
+  };
 }
 
 export function logWithout(log: EventLog, eventId: string): EventLog {
-  return { ...log, events: log.events.filter(({ id }) => id !== eventId) };
+  return { ...log, events: withoutRecord(log.events, eventId) };
 }

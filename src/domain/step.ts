@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateKeySchema, instantOf } from './localTime';
+import { dateKeySchema, instantOf, toDateKey } from './localTime';
 import { idSchema, recordSchema } from './record';
 import { optionalText } from './text';
 
@@ -15,6 +15,11 @@ export const stepFieldsSchema = z.object({
   note: optionalText(STEP_NOTE_LIMIT),
 });
 export type StepFields = z.infer<typeof stepFieldsSchema>;
+
+export const stepFormSchema = stepFieldsSchema.refine(({ date }) => date <= toDateKey(Date.now()), {
+  path: ['date'],
+  error: 'futureDate',
+});
 
 /** Something the person did about the dispute. It never counts as noise. */
 export const stepSchema = recordSchema.extend({ disputeId: idSchema, ...stepFieldsSchema.shape });

@@ -65,3 +65,13 @@ export const aReport = ({ events = [anEvent()], ...fields }: Partial<ReportReque
     generatedOn: '2026-04-01',
     ...fields,
   });
+
+/** A backup file's contents, with only the keys that the format requires. */
+export const aBackup = (fields = {}) => ({
+  format: 'noise-log-backup',
+  version: 1,
+  exportedAt: CREATED,
+  disputes: [aDispute()],
+  events: [],
+  ...fields,
+});
