@@ -4,6 +4,7 @@ import type { DateKey } from '@/domain/localTime';
 import type { EventLog } from '@/domain/log';
 import type { Settings } from '@/domain/settings';
 import type { Step } from '@/domain/step';
+import type { Job } from '@/lib/job';
 
 export interface DisputeList {
   /** Oldest first. */
@@ -25,6 +26,8 @@ export interface RecentWindow {
 export interface Repository {
   loadSettings(): Promise<Settings>;
   saveSettings(changes: Partial<Settings>): Promise<Settings>;
+  /** The way out of damaged settings. Records stay. */
+  resetSettings(): Promise<void>;
 
   listDisputes(): Promise<DisputeList>;
   saveDispute(dispute: Dispute): Promise<void>;
@@ -34,7 +37,7 @@ export interface Repository {
   listEvents(disputeId: string, window?: RecentWindow): Promise<EventLog>;
   saveEvent(event: NoiseEvent): Promise<void>;
   /** All or none. */
-  saveEvents(disputeId: string, events: readonly NoiseEvent[]): Promise<void>;
+  saveEvents(disputeId: string, events: readonly NoiseEvent[], job?: Job): Promise<void>;
   deleteEvent(event: NoiseEvent): Promise<void>;
 
   /** Oldest first. */

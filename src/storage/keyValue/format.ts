@@ -1,0 +1,107 @@
+import { z } from 'zod';
+import { disputeSchema, type Dispute } from '@/domain/dispute';
+import { eventSchema, type NoiseEvent } from '@/domain/event';
+import { Fault } from '@/domain/fault';
+import { dateKeySchema } from '@/domain/localTime';
+import { settingsSchema, type Settings } from '@/domain/settings';
+import { stepSchema, type Step } from '@/domain/step';
+import { parseJson } from '@/lib/json';
+
+const VERSION = 1;
+
+export const KEY_PREFIX = 'noiselog:';
+export const SETTINGS_KEY = `${KEY_PREFIX}settings`;
+export const HEAD_PREFIX = `${KEY_PREFIX}dispute:`;
+export const PAGE_PREFIX = `${KEY_PREFIX}page:`;
+export const pageKey = (disputeId: string, serial: number): string =>
+  `${PAGE_PREFIX}${disputeId}:${serial}`;
+
+export function readPageKey(key: string): { disputeId: string; serial: number } {
+  const split = key.lastIndexOf(':');
+  return { disputeId: key.slice(PAGE_PREFIX.length, split), serial: Number(key.slice(split + 1)) };
+}
+
+const pageRefSchema = z.object({
+  serial: z.int(),
+  from: dateKeySchema,
+  to: dateKeySchema,
+  count: z.int(),
+});
+export type PageRef = z.infer<typeof pageRefSchema>;
+
+const versioned = z.object({ version: z.literal(VERSION) });
+const newerSchema = z.object({ version: z.number().gt(VERSION) });
+const storedSettingsSchema = versioned.extend({ settings: settingsSchema });
+const storedHeadSchema = z.compile(
+  versioned.extend({
+    dispute: disputeSchema,
+    steps: z.array(z.unknown()).default([]),
+    pages: z.array(pageRefSchema),
+    events: z.array(z.unknown()),
+    damaged: z.array(z.unknown()).default([]),
+  }),
+);
+
+export interface Sifted<T> {
+  valid: T[];
+  damaged: unknown[];
+}
+
+/** The value under a dispute's key: the one commit point for all that belongs to the dispute. */
+export interface Head {
+  dispute: Dispute;
+  steps: readonly Step[];
+  pages: readonly PageRef[];
+  /** The events saved last, in order. */
+  events: readonly NoiseEvent[];
+  /** Entries that fail the schema. They are carried along as they are, never dropped. */
+  damaged: readonly unknown[];
+}
+
+function sift<T>(entries: readonly unknown[], schema: z.ZodType<T>): Sifted<T> {
+  const sifted: Sifted<T> = { valid: [], damaged: [] };
+  for (const entry of entries) {
+    const result = schema.safeParse(entry);
+    if (result.success) sifted.valid.push(result.data);
+    else sifted.damaged.push(entry);
+  }
+  return sifted;
+}
+
+function decodeVersioned<T>(text: string | null, schema: z.ZodType<T>): T | undefined {
+  const value = parseJson(text ?? '');
+  const { data } = schema.safeParse(value);
+  if (!data && newerSchema.safeParse(value).success) throw new Fault('storeNewer');
+  return data;
+}
+
+export const encodeSettings = (settings: Settings): string =>
+  JSON.stringify({ version: VERSION, settings });
+
+export function decodeSettings(text: string | null): Settings {
+  const stored = decodeVersioned(text, storedSettingsSchema);
+  if (!stored) throw new Fault('settingsDamaged');
+  return stored.settings;
+}
+
+export const encodeHead = (head: Head): string => JSON.stringify({ version: VERSION, ...head });
+
+export function decodeHead(text: string | null): Head {
+  const stored = decodeVersioned(text, storedHeadSchema);
+  if (!stored) throw new Fault('storeUnreadable');
+  const events = sift(stored.events, eventSchema);
+  const steps = sift(stored.steps, stepSchema);
+  return {
+    dispute: stored.dispute,
+    steps: steps.valid,
+    pages: stored.pages,
+    events: events.valid,
+    damaged: [...stored.damaged, ...events.damaged, ...steps.damaged],
+  };
+}
+
+/** A page that is not even a list gives nothing; its count in the head says what is missing. */
+export function decodePage(text: string | null): Sifted<NoiseEvent> {
+  const entries = parseJson(text ?? '');
+  return sift(Array.isArray(entries) ? entries : [], eventSchema);
+}

@@ -1,0 +1,51 @@
+import type { NoiseEvent } from '@/domain/event';
+import { shiftDate, type DateKey } from '@/domain/localTime';
+import { eventsSince, mergeInto, type EventLog } from '@/domain/log';
+import type { RecentWindow } from '../repository';
+import type { Folder } from './folder';
+import { decodePage, type Head, type PageRef } from './format';
+
+type ReadPage = (page: PageRef) => Promise<readonly NoiseEvent[]>;
+
+const newestOf = (pages: readonly PageRef[]): PageRef =>
+  pages.reduce((newest, page) => (page.to >= newest.to ? page : newest));
+
+async function readSince(head: Head, read: ReadPage, since: DateKey | null): Promise<EventLog> {
+  const events: NoiseEvent[] = [];
+  let unreadable = head.damaged.length;
+  for (const page of head.pages.filter(({ to }) => to >= (since ?? ''))) {
+    const found = await read(page);
+    unreadable += Math.max(0, page.count - found.length);
+    mergeInto(events, found);
+  }
+  return { events: eventsSince(mergeInto(events, head.events), since), since, unreadable };
+}
+
+/** Goes back a page at a time, to the earliest date that the pages read so far cover whole. */
+async function readRecent(head: Head, read: ReadPage, window: RecentWindow): Promise<EventLog> {
+  const older = head.pages.filter(({ to }) => to < window.since);
+  if (older.length === 0) return readSince(head, read, null);
+  const { to } = newestOf(older);
+  const log = await readSince(head, read, shiftDate(to, 1));
+  return log.events.length >= window.atLeast
+    ? log
+    : readRecent(head, read, { ...window, since: to });
+}
+
+/** Takes no lock, so that saving a noise never waits for a long log to load. */
+export async function readLog(folder: Folder, window?: RecentWindow): Promise<EventLog> {
+  // A page never changes under its serial, so a second pass reads only the new ones.
+  const seen = new Map<number, readonly NoiseEvent[]>();
+  const read: ReadPage = async (page) => {
+    const events =
+      seen.get(page.serial) ?? decodePage(await folder.readPage(page).catch(() => null)).valid;
+    seen.set(page.serial, events);
+    return events;
+  };
+
+  for (let { head } = folder; head; { head } = folder) {
+    const log = await (window ? readRecent(head, read, window) : readSince(head, read, null));
+    if (folder.head === head) return log;
+  }
+  return { events: [], since: null, unreadable: 0 };
+}
