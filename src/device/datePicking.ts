@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import type { DateKey } from '@/domain/localTime';
 import type { Language } from '@/domain/settings';
 
@@ -6,8 +6,8 @@ export interface DateInputProps {
   mode: 'date' | 'time';
   /** `yyyy-MM-dd` or `HH:mm`: a wall clock, in no zone. */
   value: string;
-  /** The value in the app's words. */
-  text: string;
+  /** The value as the app draws it, for a system whose picker has no face of its own. */
+  children: ReactNode;
   /** The name for screen readers. */
   label: string;
   language: Language;

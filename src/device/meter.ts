@@ -3,8 +3,8 @@ export type MicrophoneAccess = 'granted' | 'denied' | 'undetermined';
 export interface MeterListener {
   /** The level of about 100 ms of sound, from −160 to 0. */
   onSample(levelDbfs: number): void;
-  /** The sound stopped coming, as in a phone call. The microphone is already released. */
-  onError(error: unknown): void;
+  /** The sound stopped coming that long ago, as in a phone call. The microphone is released. */
+  onError(silentMs: number): void;
 }
 
 export interface Meter {

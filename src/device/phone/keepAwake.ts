@@ -1,0 +1,10 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { bestEffort } from '@/lib/bestEffort';
+import type { KeepAwake } from '../system';
+
+const TAG = 'measuring';
+
+export const keepAwake: KeepAwake = {
+  hold: () => bestEffort(activateKeepAwakeAsync(TAG)),
+  release: () => bestEffort(deactivateKeepAwake(TAG)),
+};
