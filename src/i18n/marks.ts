@@ -1,42 +1,37 @@
 import type { NoiseEvent } from '@/domain/event';
 import { signed, type Wording } from './wording';
 
-export type MarkKind = 'manual' | 'edited' | 'noMic' | 'offset';
+export const MARK_KINDS = ['manual', 'noMic', 'edited', 'offset'] as const;
+export type MarkKind = (typeof MARK_KINDS)[number];
 
 /** How an event differs from a plain, untouched measurement. */
 export interface Mark {
   kind: MarkKind;
   label: string;
-  detail: string | null;
+  detail?: string;
 }
 
-export function markKindsOf(event: NoiseEvent): MarkKind[] {
-  const kinds: MarkKind[] = [];
-  if (event.source === 'manual') kinds.push('manual');
-  if (event.source === 'no_mic') kinds.push('noMic');
-  if (event.edited) kinds.push('edited');
-  if (event.dbOffset) kinds.push('offset');
-  return kinds;
-}
+/** The marks that the screens, the PDF and the CSV all show. */
+export function marksOf(event: NoiseEvent, { t, dateTime, duration }: Wording): Mark[] {
+  const { source, original, dbOffset } = event;
+  const marks: Mark[] = [];
+  const add = (kind: MarkKind, detail?: string): void => {
+    marks.push({ kind, label: t(`terms.mark.${kind}`), detail });
+  };
 
-function detailOf(kind: MarkKind, event: NoiseEvent, words: Wording): string | null {
-  if (kind === 'manual') {
-    return words.t('terms.mark.entered', { at: words.dateTime(event.createdAt) });
+  if (source === 'manual')
+    add('manual', t('terms.mark.entered', { at: dateTime(event.createdAt) }));
+  if (source === 'no_mic') add('noMic');
+  if (event.edited) {
+    const first = original && {
+      at: dateTime(original.startedAt),
+      duration: duration(original.durationSec),
+    };
+    add('edited', first && t('terms.mark.first', first));
   }
-  if (kind === 'edited' && event.original) {
-    return words.t('terms.mark.first', {
-      at: words.dateTime(event.original.startedAt),
-      duration: words.duration(event.original.durationSec),
-    });
-  }
-  return kind === 'offset' && event.dbOffset ? `${signed(event.dbOffset)} dB` : null;
+  if (dbOffset) add('offset', `${signed(dbOffset)} dB`);
+  return marks;
 }
 
-/** The marks that event detail, the PDF and the CSV all show. */
-export function marksOf(event: NoiseEvent, words: Wording): Mark[] {
-  return markKindsOf(event).map((kind) => ({
-    kind,
-    label: words.t(`terms.mark.${kind}`),
-    detail: detailOf(kind, event, words),
-  }));
-}
+export const markText = ({ label, detail }: Mark): string =>
+  detail ? `${label}: ${detail}` : label;

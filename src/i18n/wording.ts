@@ -23,7 +23,7 @@ export interface Wording {
   dateTime(at: Timestamp): string;
   period(period: Period, style?: DateStyle): string;
   /** "1 min 5 s" */
-  duration(seconds: number): string;
+  duration(seconds: number, separator?: string): string;
   /** A total, rounded: "12 minutes" or "under 1 minute". */
   minutes(seconds: number): string;
   type(type: NoiseType | null): string;
@@ -31,7 +31,8 @@ export interface Wording {
 }
 
 /** "≈62.5". Whoever shows it puts "reference" beside it or in its heading. */
-export const approx = (db: number): string => `≈${db.toFixed(1)}`;
+export const approx = (db: number | null, none: string = '–'): string =>
+  db === null ? none : `≈${db.toFixed(1)}`;
 /** "+3" or "−2.5" */
 export const signed = (value: number): string =>
   `${value < 0 ? '−' : value > 0 ? '+' : ''}${Math.abs(value)}`;
@@ -61,14 +62,14 @@ function createWording(language: Language): Wording {
       from === to
         ? date(from, style)
         : t('terms.range', { from: date(from, style), to: date(to, style) }),
-    duration: (total) => {
+    duration: (total, separator = ' ') => {
       const parts: string[] = [];
       const hours = Math.floor(total / 3600);
       const minutes = Math.floor(total / 60) % 60;
       if (hours > 0) parts.push(hours + unit.hours);
       if (minutes > 0) parts.push(minutes + unit.minutes);
       if (total % 60 > 0 || total === 0) parts.push((total % 60) + unit.seconds);
-      return parts.join(' ');
+      return parts.join(separator);
     },
     minutes: (seconds) =>
       seconds < 60

@@ -1,6 +1,9 @@
 /** Words that the screens, the summary and the PDF share. */
 export const terms = {
   appName: 'Noise Log',
+  microphonePrompt:
+    'Noise Log uses the microphone only to measure loudness. No sound is recorded or sent.',
+  wokeMe: 'Woke me up',
   reference: 'reference',
   notMeasured: 'not measured',
   events: '{{count, number}} events',

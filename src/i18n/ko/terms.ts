@@ -3,6 +3,9 @@ import type { terms as english } from '../en/terms';
 
 export const terms: Translation<typeof english> = {
   appName: '소음일지',
+  microphonePrompt:
+    '소음 크기를 측정할 때만 마이크를 사용합니다. 소리는 녹음하거나 전송하지 않습니다.',
+  wokeMe: '잠에서 깸',
   reference: '참고용',
   notMeasured: '측정값 없음',
   events: '{{count, number}}건',

@@ -1,0 +1,20 @@
+import { Fault } from '@/domain/fault';
+import { MAX_STEPS } from '@/domain/step';
+import { invalid } from './en/common';
+import type { Wording } from './wording';
+
+export function describeError(error: unknown, { t }: Wording): string {
+  return t(`faults.${error instanceof Fault ? error.code : 'unknown'}`, { steps: MAX_STEPS });
+}
+
+const isRule = (message: string): message is keyof typeof invalid => message in invalid;
+
+/** Words the rule that a field broke. Schemas name the rule; the field knows its own limit. */
+export function describeInvalid(
+  error: { message?: string } | undefined,
+  { t }: Wording,
+  limit: string | number = '',
+): string | undefined {
+  if (!error?.message) return undefined;
+  return t(`invalid.${isRule(error.message) ? error.message : 'other'}`, { limit });
+}

@@ -1,0 +1,68 @@
+import type { Translation } from '../catalogue';
+import type * as en from '../en/common';
+
+export const action: Translation<typeof en.action> = {
+  save: '저장',
+  cancel: '취소',
+  close: '닫기',
+  done: '완료',
+  back: '뒤로',
+  delete: '삭제',
+  discard: '저장 안 함',
+  retry: '다시 시도',
+  keepEditing: '계속 작성',
+};
+
+export const state: Translation<typeof en.state> = {
+  loading: '불러오는 중…',
+  failed: '기록을 열지 못했습니다',
+  crashed: '문제가 발생했습니다',
+  crashedHelp: '저장된 기록에는 영향이 없습니다.',
+  resetSettings: '설정 초기화',
+  gone: '기록을 찾을 수 없습니다',
+  goneHelp: '이미 삭제된 기록일 수 있습니다.',
+  unreadable: '기록 {{count, number}}건을 읽을 수 없어 제외했습니다.',
+  unreadableDisputes:
+    '분쟁 {{count, number}}건을 읽을 수 없습니다. 저장된 내용은 그대로 두었습니다.',
+  leave: '저장하지 않고 나갈까요?',
+  leaveHelp: '입력한 내용이 아직 저장되지 않았습니다.',
+  permanent: '삭제하면 되돌릴 수 없으며, 클라우드 사본도 없습니다.',
+  saved: '저장했습니다',
+  deleted: '삭제했습니다',
+};
+
+export const faults: Translation<typeof en.faults> = {
+  storeUnreadable: '이 휴대전화의 기록을 읽지 못했습니다. 변경된 내용은 없습니다.',
+  settingsDamaged: '앱 설정이 손상되었습니다. 설정을 초기화해도 기록은 모두 유지됩니다.',
+  storeNewer:
+    '더 새로운 버전에서 저장한 기록입니다. 앱을 업데이트해 주세요. 변경된 내용은 없습니다.',
+  storeWrite: '휴대전화에 저장하지 못했습니다. 다시 시도해 주세요.',
+  storeFull: '저장 공간이 부족해 저장하지 못했습니다. 공간을 확보한 뒤 다시 시도해 주세요.',
+  disputeGone: '분쟁이 삭제되어 저장하지 못했습니다.',
+  tooManySteps:
+    '조치는 분쟁마다 {{steps}}건까지 저장할 수 있습니다. 기존 조치를 먼저 삭제해 주세요.',
+  printFailed: 'PDF를 만들지 못했습니다. 저장 공간을 확인하거나 기간을 줄여 주세요.',
+  printTimeout: 'PDF를 만드는 데 시간이 너무 오래 걸립니다. 다시 시도하거나 기간을 줄여 주세요.',
+  backupTooLarge: '기록이 백업 한도인 100MB를 넘습니다. 지난 분쟁을 내보낸 뒤 삭제해 주세요.',
+  fileWrite: '파일을 쓰거나 지우지 못했습니다. 저장 공간을 확인한 뒤 다시 시도해 주세요.',
+  fileRead: '파일을 열지 못했습니다. 휴대전화에 저장한 뒤 다시 선택해 주세요.',
+  shareFailed: '공유 창을 열지 못했습니다. 다시 시도해 주세요.',
+  copyFailed: '클립보드에 복사하지 못했습니다. 다시 시도해 주세요.',
+  cancelled: '취소했습니다.',
+  unknown: '처리하지 못했습니다. 다시 시도해 주세요.',
+};
+
+export const invalid: Translation<typeof en.invalid> = {
+  required: '필수 입력 항목입니다.',
+  tooLong: '{{limit}}자 이내로 입력해 주세요.',
+  notDate: '올바른 날짜를 선택해 주세요.',
+  notNumber: '숫자로 입력해 주세요. (예: 3)',
+  offsetRange: '−20부터 +20 사이의 숫자를 입력해 주세요.',
+  levelRange: '0부터 120 사이의 값을 입력해 주세요.',
+  durationRange: '지속 시간은 1초 이상 {{limit}} 이하여야 합니다.',
+  future: '미래 시각은 입력할 수 없습니다.',
+  futureDate: '미래 날짜는 입력할 수 없습니다.',
+  tooEarly: '분쟁 시작일의 365일 전인 {{limit}}부터 입력할 수 있습니다.',
+  periodOrder: '시작일은 종료일보다 늦을 수 없습니다.',
+  other: '입력한 값을 확인해 주세요.',
+};
