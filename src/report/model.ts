@@ -38,6 +38,8 @@ export interface Report extends ReportOptions {
   /** Included events only, oldest first. */
   days: readonly Day[];
   figures: Figures;
+  /** How many of the period's events were left out. */
+  unticked: number;
   /** Every step up to the period's end: forms ask what was tried before, too. */
   steps: readonly Step[];
 }
@@ -45,12 +47,15 @@ export interface Report extends ReportOptions {
 export function buildReport(request: ReportRequest): Report {
   const { dispute, events, steps, includeSteps, excludedEventIds, ...options } = request;
   const { period } = options;
-  const days = groupByDay(eventsIn(events, period).filter(({ id }) => !excludedEventIds.has(id)));
+  const inPeriod = eventsIn(events, period);
+  const included = inPeriod.filter(({ id }) => !excludedEventIds.has(id));
+  const days = groupByDay(included);
   return {
     ...options,
     sourceDescription: dispute.sourceDescription,
     days,
     figures: figuresOf(days, period),
+    unticked: inPeriod.length - included.length,
     steps: includeSteps ? steps.filter(({ date }) => date <= period.to) : [],
   };
 }
