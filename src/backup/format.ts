@@ -1,0 +1,30 @@
+import type { z } from 'zod';
+import type { Dispute } from '@/domain/dispute';
+import type { NoiseEvent } from '@/domain/event';
+import type { Timestamp } from '@/domain/localTime';
+import { settingsSchema } from '@/domain/settings';
+import type { Step } from '@/domain/step';
+
+export const BACKUP_FORMAT = 'noise-log-backup';
+export const BACKUP_VERSION = 1;
+export const MAX_BACKUP_MB = 100;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1_000_000;
+
+/** The settings that belong to the person. The dB offset belongs to one phone's microphone. */
+export const portableSettingsSchema = settingsSchema.pick({
+  activeDisputeId: true,
+  reporterLabel: true,
+  includeMemosDefault: true,
+  language: true,
+  reportLanguage: true,
+  appearance: true,
+});
+export type PortableSettings = z.infer<typeof portableSettingsSchema>;
+
+export interface Backup {
+  exportedAt: Timestamp;
+  disputes: Dispute[];
+  events: NoiseEvent[];
+  steps: Step[];
+  settings: PortableSettings;
+}

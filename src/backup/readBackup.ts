@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import type { PickedFile } from '@/device/files';
+import { disputeSchema } from '@/domain/dispute';
+import { eventSchema } from '@/domain/event';
+import { failingAs } from '@/domain/fault';
+import { timestampSchema } from '@/domain/localTime';
+import { stepSchema } from '@/domain/step';
+import { inBatches, pacer, type Job } from '@/lib/job';
+import { parseJson } from '@/lib/json';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  MAX_BACKUP_BYTES,
+  portableSettingsSchema,
+  type Backup,
+} from './format';
+import { Refusal, type Flaw, type RecordKind } from './refusal';
+
+const labelSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.unknown().optional() });
+const envelopeSchema = z.object({
+  version: z.literal(BACKUP_VERSION),
+  exportedAt: timestampSchema,
+  disputes: z.array(z.unknown()),
+  events: z.array(z.unknown()),
+  steps: z.array(z.unknown()).nullish(),
+  settings: portableSettingsSchema.nullish(),
+});
+
+function check<T>(schema: z.ZodType<T>, value: unknown, record?: Flaw['record']): T {
+  const result = schema.safeParse(value, { reportInput: true });
+  if (!result.success) throw new Refusal({ record, issue: result.error.issues[0] });
+  return result.data;
+}
+
+function openEnvelope(fileText: string): z.infer<typeof envelopeSchema> {
+  // This also drops a byte-order mark.
+  const text = fileText.trim();
+  if (text === '') throw new Refusal('empty');
+  const value = parseJson(text);
+  const label = labelSchema.safeParse(value).data;
+  if (!label) {
+    const wasOurs =
+      text.includes(BACKUP_FORMAT) ||
+      text.includes('"disputes"') ||
+      `{"format":"${BACKUP_FORMAT}`.startsWith(text);
+    throw new Refusal(value === undefined && text[0] === '{' && wasOurs ? 'cutOff' : 'foreign');
+  }
+  if (Number(label.version) > BACKUP_VERSION) throw new Refusal('newer');
+  // Bytes that are not UTF-8 arrive as this character, and would restore as garbled memos.
+  if (text.includes('\ufffd')) throw new Refusal('encoding');
+  return check(envelopeSchema, value);
+}
+
+/** Checks the whole file. Rejects with a `Refusal` that names the first thing wrong. */
+export async function readBackup(
+  file: Omit<PickedFile, 'release'>,
+  job: Job = {},
+): Promise<Backup> {
+  if (file.size > MAX_BACKUP_BYTES) throw new Refusal('tooLarge');
+  const envelope = openEnvelope(await failingAs('fileRead', () => file.text()));
+
+  async function checkAll<T>(kind: RecordKind, schema: z.ZodType<T>): Promise<T[]> {
+    const records: T[] = [];
+    const pace = pacer(kind === 'events' ? job : { signal: job.signal });
+    await inBatches(envelope[kind] ?? [], pace, (batch) => {
+      for (const entry of batch) {
+        records.push(check(schema, entry, { kind, number: records.length + 1 }));
+      }
+    });
+    return records;
+  }
+
+  const backup: Backup = {
+    exportedAt: envelope.exportedAt,
+    disputes: await checkAll('disputes', disputeSchema),
+    events: await checkAll('events', eventSchema),
+    steps: await checkAll('steps', stepSchema),
+    settings: envelope.settings ?? portableSettingsSchema.parse({}),
+  };
+
+  const disputeIds = new Set(backup.disputes.map(({ id }) => id));
+  for (const kind of ['events', 'steps'] as const) {
+    const index = backup[kind].findIndex(({ disputeId }) => !disputeIds.has(disputeId));
+    if (index < 0) continue;
+    throw new Refusal({
+      record: { kind, number: index + 1 },
+      issue: { code: 'custom', path: ['disputeId'], message: 'unknownDispute' },
+    });
+  }
+  return backup;
+}
