@@ -17,7 +17,6 @@ export const size = {
   captureButton: 180,
   roomyCaptureButton: 220,
   chart: 120,
-  dialog: 400,
 } as const;
 
 export const opacity = { pressed: 0.7, disabled: 0.45 } as const;
@@ -48,3 +47,6 @@ export const typeScale = {
   tiny: { fontFamily: font.semiBold, fontSize: 11, lineHeight: 14 },
 } as const satisfies Record<string, TextStyle>;
 export type TypeStyle = keyof typeof typeScale;
+
+/** Two taps closer together than this are one intention. */
+export const DOUBLE_TAP_MS = 400;

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { WithRecords } from '@/components/common/WithRecords';
+import { Timeline } from '@/components/timeline/Timeline';
+
+export default function TimelineScreen(): ReactNode {
+  return <WithRecords firstSpan="today" view={Timeline} />;
+}

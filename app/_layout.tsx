@@ -1,0 +1,47 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Toasts } from '@/components/common/Toasts';
+import { Startup } from '@/components/shell/Startup';
+import { IconButton } from '@/components/ui/IconButton';
+import { useSettings } from '@/hooks/queries/useSettings';
+import { useWording } from '@/hooks/useWording';
+import { goBack } from '@/lib/navigation';
+import { stackOptions } from '@/theme/navigation';
+import { useTheme } from '@/theme/theme';
+
+export { Crash as ErrorBoundary } from '@/components/shell/Crash';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactNode {
+  const { t } = useWording();
+  const { colors } = useTheme();
+  const isAccepted = useSettings().disclaimerAcceptedAt !== null;
+  const headerLeft = (): ReactNode => (
+    <IconButton icon="chevron-back" color="onHeader" label={t('action.back')} onPress={goBack} />
+  );
+
+  return (
+    <>
+      <Startup>
+        <Stack screenOptions={{ ...stackOptions(colors), headerLeft }}>
+          <Stack.Protected guard={isAccepted}>
+            <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+            <Stack.Screen name="disputes/new" options={{ title: t('dispute.createTitle') }} />
+            <Stack.Screen name="disputes/[id]" options={{ title: t('dispute.editTitle') }} />
+            <Stack.Screen name="events/new" options={{ title: t('event.newTitle') }} />
+            <Stack.Screen name="events/[id]" options={{ title: t('event.title') }} />
+            <Stack.Screen name="steps" options={{ title: t('steps.title') }} />
+            <Stack.Screen name="help" options={{ title: t('help.title') }} />
+            <Stack.Screen name="index" options={{ headerShown: false }} />
+          </Stack.Protected>
+          <Stack.Screen
+            name="notice"
+            options={{ title: t('notice.title'), headerShown: isAccepted }}
+          />
+        </Stack>
+      </Startup>
+      <Toasts />
+    </>
+  );
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { DisputeForm } from '@/components/disputes/DisputeForm';
+
+export default function NewDisputeScreen(): ReactNode {
+  return <DisputeForm />;
+}

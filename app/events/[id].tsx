@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Gone } from '@/components/common/Gone';
+import { Waiting } from '@/components/common/Placard';
+import { WithRecords, type RecordsProps } from '@/components/common/WithRecords';
+import { EventForm } from '@/components/events/EventForm';
+import { useLastKnown } from '@/hooks/useLastKnown';
+
+function EventDetail({ records: { dispute, log } }: RecordsProps): ReactNode {
+  const params = useLocalSearchParams<{ id: string }>();
+  const event = useLastKnown(log.events.findLast(({ id }) => id === params.id));
+  if (event) return <EventForm dispute={dispute} event={event} />;
+  return log.since === null ? <Gone /> : <Waiting />;
+}
+
+export default function EventScreen(): ReactNode {
+  return <WithRecords firstSpan="today" view={EventDetail} />;
+}

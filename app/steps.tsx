@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { WithRecords } from '@/components/common/WithRecords';
+import { StepList } from '@/components/steps/StepList';
+
+export default function StepsScreen(): ReactNode {
+  return <WithRecords firstSpan="today" view={StepList} />;
+}

@@ -1,0 +1,70 @@
+import { useState, type ReactNode } from 'react';
+import { writeBackup } from '@/backup/writeBackup';
+import type { MakeFiles } from '@/hooks/export/useShareFlow';
+import { useSaveSettings } from '@/hooks/mutations/useSettingsWrites';
+import { useCountNewerThan } from '@/hooks/queries/useLog';
+import { useDisputes } from '@/hooks/queries/useDisputes';
+import { useSettings } from '@/hooks/queries/useSettings';
+import { useWording } from '@/hooks/useWording';
+import { useServices } from '@/services/services';
+import { Unreadable } from '../common/ReadFailure';
+import { ShareDialog } from '../common/ShareDialog';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Emblem } from '../ui/Emblem';
+import { Row } from '../ui/Layout';
+import { Caption } from '../ui/ListItem';
+import { Text } from '../ui/Text';
+import { RestoreButton } from './RestoreButton';
+
+export function BackupCard(): ReactNode {
+  const { t, dateTime } = useWording();
+  const { repository, files } = useServices();
+  const { lastBackupAt } = useSettings();
+  const hasDisputes = useDisputes().disputes.length > 0;
+  const saveSettings = useSaveSettings();
+  const newer = useCountNewerThan(lastBackupAt);
+  const [isSharing, setSharing] = useState(false);
+  const [leftOut, setLeftOut] = useState(0);
+
+  const make: MakeFiles = async (job) => {
+    const { file, exportedAt, unreadable } = await writeBackup(repository, files, job);
+    saveSettings.mutate({ lastBackupAt: exportedAt });
+    setLeftOut(unreadable);
+    return [file];
+  };
+  const newerText = newer ? t('backup.newer', { count: newer }) : t('backup.noneNewer');
+
+  return (
+    <Card title={t('backup.title')}>
+      <Row gap="md">
+        <Emblem icon="archive-outline" tone={lastBackupAt && newer === 0 ? 'green' : 'amber'} />
+        {lastBackupAt ? (
+          <Caption
+            title={t('backup.last', { at: dateTime(lastBackupAt) })}
+            detail={newer === undefined ? t('state.loading') : newerText}
+          />
+        ) : (
+          <Caption title={t('backup.never')} />
+        )}
+      </Row>
+      <Unreadable count={leftOut} />
+      <Text variant="note" color="secondary">
+        {`${t('backup.help')} ${t('backup.readable')}`}
+      </Text>
+      <Button
+        title={t('backup.save')}
+        icon="share-outline"
+        disabled={!hasDisputes}
+        onPress={() => setSharing(true)}
+      />
+      <RestoreButton />
+      {isSharing && (
+        <ShareDialog make={make} onClose={() => setSharing(false)}>
+          <Banner icon="lock-open" text={t('backup.readable')} />
+        </ShareDialog>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,76 @@
+import { useState, type ReactNode } from 'react';
+import { clockOf } from '@/domain/localTime';
+import { useCapture } from '@/hooks/capture/useCapture';
+import { useDraftSaving } from '@/hooks/capture/useDraftSaving';
+import { useWording } from '@/hooks/useWording';
+import { closeDraft, outcomeOf, putDraft, useOpenDraft, type Draft } from '@/stores/drafts.store';
+import { DiscardDialog } from '../common/Confirm';
+import { Failure } from '../common/Failure';
+import { DetailsFields } from '../events/DetailsFields';
+import { readingText } from '../events/readingText';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/Layout';
+import { Caption } from '../ui/ListItem';
+import { Sheet } from '../ui/Overlay';
+
+function DraftSheet({ draft }: { draft: Draft }): ReactNode {
+  const words = useWording();
+  const { t } = words;
+  const { start } = useCapture();
+  const { save, putDown, isSaving } = useDraftSaving();
+  const [isAsking, setAsking] = useState(false);
+  const { event, changes, isStored, error } = draft;
+  const outcome = outcomeOf(draft);
+
+  const discard = (): void => closeDraft(event.id);
+  const leave = (): void => (!isStored || changes.memo?.trim() ? setAsking(true) : discard());
+  const keepMeasuring = (): void => {
+    putDown();
+    start();
+  };
+
+  return (
+    <Sheet
+      title={t(`sheet.${outcome}`)}
+      onDismiss={putDown}
+      actions={[
+        error
+          ? { title: t('action.discard'), variant: 'danger', onPress: leave }
+          : { title: t('sheet.skip'), variant: 'secondary', onPress: leave },
+        {
+          title: t(error ? 'action.retry' : 'action.save'),
+          disabled: isSaving,
+          onPress: () => save(draft),
+        },
+      ]}
+    >
+      <Row>
+        <Caption
+          title={`${clockOf(event.startedAt)} · ${words.duration(event.durationSec)}`}
+          detail={readingText(event, words)}
+        />
+      </Row>
+      <Failure error={error} />
+      {outcome === 'limit' && (
+        <Button title={t('sheet.keepMeasuring')} icon="mic" onPress={keepMeasuring} />
+      )}
+      <DetailsFields
+        value={{ ...event, ...changes }}
+        onChange={(more) => putDraft({ ...draft, changes: { ...changes, ...more } })}
+      />
+      {isAsking && (
+        <DiscardDialog
+          {...(!isStored && { title: t('sheet.discardEvent'), help: t('sheet.discardEventHelp') })}
+          onKeep={() => setAsking(false)}
+          onDiscard={discard}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+/** Type and memo for the event just logged. It also holds an event whose save failed. */
+export function AnnotateSheet(): ReactNode {
+  const draft = useOpenDraft();
+  return draft && <DraftSheet key={draft.event.id} draft={draft} />;
+}

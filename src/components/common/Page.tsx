@@ -1,0 +1,63 @@
+import { HeaderHeightContext } from 'expo-router/react-navigation';
+import { use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '@/theme/theme';
+import { space } from '@/theme/tokens';
+import { Button, type ButtonProps } from '../ui/Button';
+import { Column, Row } from '../ui/Layout';
+import { Scroller } from '../ui/Scroller';
+
+interface PageProps {
+  /** The screen's main actions, held at the bottom and above the keyboard. */
+  actions?: readonly ButtonProps[];
+  /** The tab bar already clears the home bar. */
+  inTab?: boolean;
+  children: ReactNode;
+}
+
+/** A screen whose content does its own scrolling. */
+export function FixedPage({ actions, inTab, children }: PageProps): ReactNode {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={use(HeaderHeightContext)}
+      style={styles.screen}
+    >
+      <Column
+        fill
+        style={{
+          paddingBottom: inTab ? 0 : bottom,
+          backgroundColor: actions ? colors.card : colors.page,
+        }}
+      >
+        <Column fill style={{ backgroundColor: colors.page }}>
+          {children}
+        </Column>
+        {actions && (
+          <Row wrap style={[styles.actions, { borderColor: colors.divider }]}>
+            {actions.map((action) => (
+              <Button key={action.title} fill {...action} />
+            ))}
+          </Row>
+        )}
+      </Column>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Page({ children, ...page }: PageProps): ReactNode {
+  return (
+    <FixedPage {...page}>
+      <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
+    </FixedPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  actions: { paddingHorizontal: space.lg, paddingVertical: space.sm, borderTopWidth: 1 },
+});

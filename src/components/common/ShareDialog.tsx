@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useShareFlow, type MakeFiles } from '@/hooks/export/useShareFlow';
+import { useWording } from '@/hooks/useWording';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Overlay';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Text } from '../ui/Text';
+import { Failure } from './Failure';
+
+interface ShareDialogProps {
+  make: MakeFiles;
+  onClose: () => void;
+  /** More to say beside the defamation warning. */
+  children?: ReactNode;
+}
+
+/** The one way that a file leaves the app: the warning, then progress, then the share sheet. */
+export function ShareDialog({ make, onClose, children }: ShareDialogProps): ReactNode {
+  const { t } = useWording();
+  const { progress, error, parts, opened, begin, sharePart } = useShareFlow(make, onClose);
+  const cancel = { title: t('action.cancel'), variant: 'secondary', onPress: onClose } as const;
+  // A stray tap outside must not throw away minutes of printing.
+  const stay = (): void => undefined;
+
+  if (parts.length > 0) {
+    return (
+      <Dialog
+        title={t('share.parts', { count: parts.length })}
+        onDismiss={stay}
+        actions={[{ title: t('action.done'), onPress: onClose }]}
+      >
+        <Text color="secondary">{t('share.partsHelp')}</Text>
+        <Failure error={error} />
+        {parts.map((file, index) => (
+          <Button
+            key={file.name}
+            variant="secondary"
+            icon={opened.includes(file) ? 'checkmark' : 'share-outline'}
+            title={t('share.part', { number: index + 1 })}
+            onPress={() => sharePart(file)}
+          />
+        ))}
+      </Dialog>
+    );
+  }
+  if (progress !== null) {
+    return (
+      <Dialog title={t('share.working')} onDismiss={stay} actions={[cancel]}>
+        <ProgressBar fraction={progress} label={t('share.working')} />
+      </Dialog>
+    );
+  }
+  if (error) {
+    return (
+      <Dialog
+        title={t('share.failed')}
+        onDismiss={onClose}
+        actions={[cancel, { title: t('action.retry'), onPress: begin }]}
+      >
+        <Failure error={error} />
+      </Dialog>
+    );
+  }
+  return (
+    <Dialog
+      title={t('share.title')}
+      onDismiss={onClose}
+      actions={[cancel, { title: t('share.share'), onPress: begin }]}
+    >
+      <Text color="secondary">{t('notice.defamation.text')}</Text>
+      {children}
+    </Dialog>
+  );
+}

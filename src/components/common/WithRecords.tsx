@@ -1,0 +1,39 @@
+import { memo, useDeferredValue, type ComponentType, type ReactNode } from 'react';
+import type { Dispute } from '@/domain/dispute';
+import type { LogSpan } from '@/hooks/queries/queryClient';
+import { useActiveDispute } from '@/hooks/queries/useDisputes';
+import { useDisputeRecords, type DisputeRecords } from '@/hooks/queries/useLog';
+import { DisputeNeeded } from '../disputes/DisputeNeeded';
+import { Waiting } from './Placard';
+import { ReadFailure } from './ReadFailure';
+
+export interface RecordsProps {
+  records: DisputeRecords;
+}
+
+interface WithRecordsProps {
+  /** What the view needs before it can open. The rest of the log follows. */
+  firstSpan: LogSpan;
+  view: ComponentType<RecordsProps>;
+}
+
+const Shown = memo(function Shown({
+  view: View,
+  records,
+}: RecordsProps & Pick<WithRecordsProps, 'view'>) {
+  return <View records={records} />;
+});
+
+function Loader({ dispute, firstSpan, view }: WithRecordsProps & { dispute: Dispute }): ReactNode {
+  const { records, error } = useDisputeRecords(dispute, firstSpan);
+  // A tab switch or a saved noise shows at once, ahead of the work that a long log brings.
+  const settled = useDeferredValue(records ?? null, null);
+  if (error) return <ReadFailure error={error} />;
+  return settled ? <Shown view={view} records={settled} /> : <Waiting />;
+}
+
+/** Shows a view of the selected dispute's records, or why it can't yet. */
+export function WithRecords(props: WithRecordsProps): ReactNode {
+  const dispute = useActiveDispute();
+  return dispute ? <Loader key={dispute.id} {...props} dispute={dispute} /> : <DisputeNeeded />;
+}

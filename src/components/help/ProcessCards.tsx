@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useWording } from '@/hooks/useWording';
+import { STEP_ICONS } from '../steps/StepRow';
+import { Card } from '../ui/Card';
+import { Emblem } from '../ui/Emblem';
+import { Row } from '../ui/Layout';
+import { Caption } from '../ui/ListItem';
+import { Text } from '../ui/Text';
+
+const STAGES = ['office', 'center', 'visit', 'measurement'] as const;
+
+export function ProcessCards(): ReactNode {
+  const { t } = useWording();
+  return (
+    <>
+      <Card title={t('help.official')}>
+        <Text color="secondary">{t('help.officialHelp')}</Text>
+      </Card>
+      <Card title={t('help.usual')}>
+        {STAGES.map((stage, index) => (
+          <Row key={stage} gap="md" top>
+            <Emblem icon={STEP_ICONS[stage]} tone="green" />
+            <Caption
+              title={`${index + 1}. ${t(`help.stages.${stage}.title`)}`}
+              detail={t(`help.stages.${stage}.text`)}
+            />
+          </Row>
+        ))}
+        <Text variant="caption" color="tertiary">
+          {t('help.notAdvice')}
+        </Text>
+      </Card>
+    </>
+  );
+}

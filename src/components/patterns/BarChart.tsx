@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWording } from '@/hooks/useWording';
+import { useTheme } from '@/theme/theme';
+import { radius, size, space } from '@/theme/tokens';
+import { Column, Row } from '../ui/Layout';
+import { AxisLabel, PickedValue, Plot } from './ChartParts';
+
+interface BarChartProps {
+  bars: readonly { name: string; count: number; isStrong?: boolean; isShaded?: boolean }[];
+  axis: ReactNode;
+}
+
+export function BarChart({ bars, axis }: BarChartProps): ReactNode {
+  const { t, number } = useWording();
+  const { colors } = useTheme();
+  const [picked, setPicked] = useState(-1);
+  const most = Math.max(1, ...bars.map(({ count }) => count));
+  const texts = bars.map(({ name, count }) => `${name}: ${t('terms.events', { count })}`);
+
+  return (
+    <>
+      <PickedValue text={texts[picked]} />
+      <Row top gap="xs">
+        <View aria-hidden style={styles.scale}>
+          <AxisLabel>{number(most)}</AxisLabel>
+          <AxisLabel>0</AxisLabel>
+        </View>
+        <Column fill gap="xs">
+          <Plot
+            description={texts.join(', ')}
+            columns={bars.length}
+            onPick={(column) => setPicked(column)}
+          >
+            <View style={[styles.bars, { borderColor: colors.fieldBorder }]}>
+              {bars.map(({ name, count, isStrong, isShaded }, index) => (
+                <View
+                  key={name}
+                  style={[styles.slot, isShaded && { backgroundColor: colors.nightBand }]}
+                >
+                  <View
+                    style={[
+                      styles.bar,
+                      {
+                        height: `${Math.ceil((count / most) * 100)}%`,
+                        backgroundColor:
+                          colors[index === picked ? 'text' : isStrong ? 'ramp3' : 'ramp2'],
+                      },
+                    ]}
+                  />
+                </View>
+              ))}
+            </View>
+          </Plot>
+          {axis}
+        </Column>
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scale: {
+    height: size.chart,
+    minWidth: space.xl,
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+  bars: { flexDirection: 'row', height: size.chart, borderBottomWidth: 1 },
+  slot: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  bar: { width: '75%', borderTopLeftRadius: radius.mark, borderTopRightRadius: radius.mark },
+});

@@ -1,0 +1,105 @@
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWording } from '@/hooks/useWording';
+import { hourLabel, twoDigits } from '@/i18n/wording';
+import type { ColorName } from '@/theme/colors';
+import { useTheme } from '@/theme/theme';
+import { radius, space } from '@/theme/tokens';
+import { Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+
+export const hourSpan = (hour: number): string => `${hourLabel(hour)}–${hourLabel(hour + 1)}`;
+
+interface PlotProps {
+  /** The chart's values in words, for screen readers. */
+  description: string;
+  columns: number;
+  rows?: number;
+  onPick: (column: number, row: number) => void;
+  children: ReactNode;
+}
+
+/** One touch target for a whole chart, since its bars and cells are narrower than a finger. */
+export function Plot({ description, columns, rows = 1, onPick, children }: PlotProps): ReactNode {
+  const area = useRef({ width: 1, height: 1 });
+  const indexAt = (share: number, count: number): number =>
+    Math.min(count - 1, Math.max(0, Math.floor(share * count)));
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={description}
+      style={styles.plot}
+      onLayout={({ nativeEvent }) => void (area.current = nativeEvent.layout)}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={({ nativeEvent: { locationX, locationY } }) =>
+        onPick(
+          indexAt(locationX / area.current.width, columns),
+          indexAt(locationY / area.current.height, rows),
+        )
+      }
+    >
+      {children}
+    </View>
+  );
+}
+
+export function PickedValue({ text }: { text?: string }): ReactNode {
+  const { t } = useWording();
+  return (
+    <Text aria-live="polite" variant={text ? 'label' : 'note'} color={text ? 'text' : 'tertiary'}>
+      {text ?? t('patterns.tapHint')}
+    </Text>
+  );
+}
+
+export function AxisLabel({ children, fill }: { children: string; fill?: boolean }): ReactNode {
+  return (
+    <Text variant="tiny" color="tertiary" maxFontSizeMultiplier={1.3} fill={fill}>
+      {children}
+    </Text>
+  );
+}
+
+export function HourAxis(): ReactNode {
+  return (
+    <View aria-hidden style={styles.axis}>
+      {[0, 3, 6, 9, 12, 15, 18, 21].map((hour) => (
+        <AxisLabel key={hour} fill>
+          {twoDigits(hour)}
+        </AxisLabel>
+      ))}
+    </View>
+  );
+}
+
+interface LegendProps {
+  axis: string;
+  entries?: readonly (readonly [ColorName, string])[];
+}
+
+export function Legend({ axis, entries = [] }: LegendProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.legend}>
+      <AxisLabel>{axis}</AxisLabel>
+      <Row wrap gap="md">
+        {entries.map(([color, label]) => (
+          <Row key={color} gap="xs">
+            <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+            <Text variant="caption" color="secondary">
+              {label}
+            </Text>
+          </Row>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { pointerEvents: 'box-only' },
+  axis: { flexDirection: 'row' },
+  legend: { alignItems: 'center', gap: space.sm, marginTop: -space.sm },
+  swatch: { width: space.md, height: space.md, borderRadius: radius.mark },
+});

@@ -1,0 +1,41 @@
+import { memo, type ReactNode } from 'react';
+import type { Figures } from '@/domain/figures';
+import { useWording } from '@/hooks/useWording';
+import { approx } from '@/i18n/wording';
+import { Card } from '../ui/Card';
+import { FigureTile } from '../ui/FigureTile';
+import { Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+
+/** The sentence and the four totals that Patterns and Report both open with. */
+export const Overview = memo(function Overview({ figures }: { figures: Figures }): ReactNode {
+  const { t, number, sentence } = useWording();
+  const { pattern, totalSec, medianPeakDb } = figures;
+  return (
+    <>
+      {pattern && (
+        <Card>
+          <Text variant="subheading">{sentence(pattern)}</Text>
+        </Card>
+      )}
+      <Row wrap>
+        <FigureTile label={t('patterns.events')} value={number(figures.count)} />
+        <FigureTile
+          tone="green"
+          label={t('patterns.days')}
+          value={`${number(figures.daysWithRecords)} / ${number(figures.daysInPeriod)}`}
+        />
+        <FigureTile
+          tone="amber"
+          label={t('patterns.minutes')}
+          value={totalSec < 60 ? '<1' : number(Math.round(totalSec / 60))}
+        />
+        <FigureTile
+          tone="red"
+          label={t('patterns.median')}
+          value={medianPeakDb === null ? t('terms.notMeasured') : approx(medianPeakDb)}
+        />
+      </Row>
+    </>
+  );
+});

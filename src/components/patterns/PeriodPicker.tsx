@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { isInOrder, PRESET_DAYS, type Period, type PeriodChoice } from '@/domain/period';
+import type { Step } from '@/domain/step';
+import { useWording } from '@/hooks/useWording';
+import { DateField } from '../common/DateField';
+import { Chip, ChipStrip } from '../ui/Chip';
+import { Field } from '../ui/Field';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+
+interface PeriodPickerProps {
+  choice: PeriodChoice;
+  /** The dates that the choice comes to. */
+  period: Period;
+  steps: readonly Step[];
+  onChange: (choice: PeriodChoice) => void;
+}
+
+const keyOf = (choice: PeriodChoice): string | number =>
+  choice.kind === 'days' ? choice.days : choice.kind === 'step' ? choice.stepId : choice.kind;
+
+export function PeriodPicker({ choice, period, steps, onChange }: PeriodPickerProps): ReactNode {
+  const words = useWording();
+  const { t } = words;
+  const options: [string, PeriodChoice][] = [
+    ...PRESET_DAYS.map((days): [string, PeriodChoice] => [
+      t('period.days', { count: days }),
+      { kind: 'days', days },
+    ]),
+    [t('period.all'), { kind: 'all' }],
+    [t('period.custom'), { kind: 'custom', ...period }],
+  ];
+  const sinceSteps = [...steps]
+    .reverse()
+    .map(({ id, date, kind }): [string, PeriodChoice] => [
+      t('period.since', { date: words.date(date, 'monthDay'), step: t(`terms.step.${kind}`) }),
+      { kind: 'step', stepId: id },
+    ]);
+  const chip = ([label, option]: [string, PeriodChoice]): ReactNode => (
+    <Chip
+      key={keyOf(option)}
+      role="radio"
+      label={label}
+      selected={keyOf(option) === keyOf(choice)}
+      onPress={() => onChange(option)}
+    />
+  );
+
+  return (
+    <Column gap="sm">
+      <Column gap="sm" role="radiogroup" aria-label={t('period.title')}>
+        <ChipStrip>{options.map(chip)}</ChipStrip>
+        {steps.length > 0 && <ChipStrip>{sinceSteps.map(chip)}</ChipStrip>}
+      </Column>
+      {choice.kind === 'custom' ? (
+        <Field error={isInOrder(period) ? undefined : t('invalid.periodOrder')}>
+          <Row top>
+            {(['from', 'to'] as const).map((end) => (
+              <DateField
+                key={end}
+                fill
+                label={t(`period.${end}`)}
+                isInvalid={!isInOrder(period)}
+                value={period[end]}
+                onChange={(date) => onChange({ ...choice, [end]: date })}
+              />
+            ))}
+          </Row>
+        </Field>
+      ) : (
+        <Text variant="label" color="secondary">
+          {words.period(period)}
+        </Text>
+      )}
+    </Column>
+  );
+}

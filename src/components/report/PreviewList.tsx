@@ -1,0 +1,49 @@
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { emptyDay, groupByDay } from '@/domain/days';
+import type { NoiseEvent } from '@/domain/event';
+import { isDay, isEvent, logRows, type LogRow } from '@/domain/timeline';
+import type { Report } from '@/report/model';
+import { toggleExcluded, useReportStore } from '@/stores/report.store';
+import { space } from '@/theme/tokens';
+import { DayHeading } from '../timeline/DayHeading';
+import { EventRow } from '../timeline/EventRow';
+import { LogList } from '../timeline/LogList';
+
+function PreviewRow({ event, hideMemo }: { event: NoiseEvent; hideMemo: boolean }): ReactNode {
+  const isExcluded = useReportStore(({ excludedEventIds }) => excludedEventIds.has(event.id));
+  return (
+    <EventRow event={event} checked={!isExcluded} hideMemo={hideMemo} onPress={toggleExcluded} />
+  );
+}
+
+interface PreviewListProps {
+  /** All of the period's events, ticked or not. */
+  events: readonly NoiseEvent[];
+  report?: Report;
+  header: ReactElement;
+}
+
+export function PreviewList({ events, report, header }: PreviewListProps): ReactNode {
+  const { rows } = useMemo(() => logRows(groupByDay(events), [], 'oldestFirst'), [events]);
+  const renderRow = useCallback(
+    ({ item }: { item: LogRow }): ReactElement | null => {
+      if (isEvent(item)) return <PreviewRow event={item} hideMemo={!report?.includeMemos} />;
+      if (!isDay(item)) return null;
+      // A date's totals are those of its ticked events.
+      const ticked = report?.days.find(({ date }) => date === item.date);
+      return <DayHeading day={ticked ?? emptyDay(item.date)} />;
+    },
+    [report],
+  );
+  return (
+    <LogList
+      data={report && rows}
+      renderItem={renderRow}
+      ListHeaderComponent={header}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: space.md } });

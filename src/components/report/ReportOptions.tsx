@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { LANGUAGES, REPORTER_LIMIT } from '@/domain/settings';
+import { textLength } from '@/domain/text';
+import { useSaveSettings } from '@/hooks/mutations/useSettingsWrites';
+import { useWording } from '@/hooks/useWording';
+import { REPORT_LAYOUTS, type ReportRequest } from '@/report/model';
+import { changeReportDraft, useReportStore } from '@/stores/report.store';
+import { CountedField } from '../common/CountedField';
+import { Choice } from '../ui/Choice';
+import { Fold } from '../ui/Fold';
+import { Toggle } from '../ui/Toggle';
+
+export function ReportOptions({ request }: { request: ReportRequest }): ReactNode {
+  const words = useWording();
+  const { t } = words;
+  const { mutate: saveSettings } = useSaveSettings();
+  const typedLabel = useReportStore((state) => state.typedLabel);
+  const { layout, language, includeMemos } = request;
+  const chosen = [
+    t(`report.layouts.${layout}`),
+    t(`settings.languages.${language}`),
+    t(includeMemos ? 'report.withMemos' : 'report.withoutMemos'),
+  ];
+
+  const typeLabel = (text: string): void => {
+    changeReportDraft({ typedLabel: text });
+    if (textLength(text) <= REPORTER_LIMIT) saveSettings({ reporterLabel: text });
+  };
+
+  return (
+    <Fold icon="options-outline" title={t('report.options')} detail={chosen.join(' · ')}>
+      <Toggle
+        label={t('report.memos')}
+        value={includeMemos}
+        onChange={(includeMemosDefault) => saveSettings({ includeMemosDefault })}
+      />
+      {request.steps.length > 0 && (
+        <Toggle
+          label={t('report.steps')}
+          help={t('report.stepsHelp')}
+          value={request.includeSteps}
+          onChange={(includeSteps) => changeReportDraft({ includeSteps })}
+        />
+      )}
+      <CountedField
+        label={t('report.reporter')}
+        placeholder={t('report.reporterHint')}
+        limit={REPORTER_LIMIT}
+        value={typedLabel ?? request.reporterLabel}
+        onChangeText={typeLabel}
+      />
+      <Choice
+        label={t('report.language')}
+        options={LANGUAGES}
+        labelOf={(option) => t(`settings.languages.${option}`)}
+        value={language}
+        onChange={(option) =>
+          saveSettings({ reportLanguage: option === words.language ? null : option })
+        }
+      />
+      <Choice
+        label={t('report.layout')}
+        help={t(`report.layoutHelp.${layout}`)}
+        options={REPORT_LAYOUTS}
+        labelOf={(option) => t(`report.layouts.${option}`)}
+        value={layout}
+        onChange={(option) => changeReportDraft({ layout: option })}
+      />
+    </Fold>
+  );
+}

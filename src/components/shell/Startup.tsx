@@ -1,0 +1,33 @@
+import { useFonts } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { useDisputesQuery } from '@/hooks/queries/useDisputes';
+import { useSettingsQuery } from '@/hooks/queries/useSettings';
+import { bestEffort } from '@/lib/bestEffort';
+import { useServices } from '@/services/services';
+import { fontFiles } from '@/theme/fonts';
+import { useTheme } from '@/theme/theme';
+import { ReadFailure } from '../common/ReadFailure';
+import { Column } from '../ui/Layout';
+
+bestEffort(preventAutoHideAsync());
+
+/** Holds the splash screen until the store has opened, and says so if it can't. */
+export function Startup({ children }: { children: ReactNode }): ReactNode {
+  const { files } = useServices();
+  const { colors } = useTheme();
+  const [hasFonts, fontError] = useFonts(fontFiles);
+  const settings = useSettingsQuery();
+  const disputes = useDisputesQuery();
+  const isWaiting = settings.isPending || disputes.isPending || !(hasFonts || fontError);
+  const error = settings.error ?? disputes.error;
+
+  // Not straight after sharing: on Android the receiver may read the file later.
+  useEffect(() => bestEffort(files.clearTemporary()), [files]);
+  useEffect(() => {
+    if (!isWaiting) hide();
+  }, [isWaiting]);
+
+  if (isWaiting) return <Column fill style={{ backgroundColor: colors.header }} />;
+  return error ? <ReadFailure error={error} /> : children;
+}

@@ -1,0 +1,98 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { v4 as uuid } from 'uuid';
+import { newRecord, revised } from '@/domain/record';
+import { STEP_KINDS, STEP_NOTE_LIMIT, stepFormSchema, type Step } from '@/domain/step';
+import { useDeleteStep, useSaveStep } from '@/hooks/mutations/useStepWrites';
+import { useToday } from '@/hooks/useToday';
+import { useWording } from '@/hooks/useWording';
+import { describeInvalid } from '@/i18n/errors';
+import { DeleteButton, DiscardDialog } from '../common/Confirm';
+import { CountedField } from '../common/CountedField';
+import { DateField } from '../common/DateField';
+import { Failure } from '../common/Failure';
+import { Choice } from '../ui/Choice';
+import { Sheet } from '../ui/Overlay';
+import { STEP_ICONS } from './StepRow';
+
+interface StepSheetProps {
+  disputeId: string;
+  /** Without one, the sheet adds a step. */
+  step?: Step;
+  onClose: () => void;
+}
+
+export function StepSheet({ disputeId, step, onClose }: StepSheetProps): ReactNode {
+  const words = useWording();
+  const { t } = words;
+  const today = useToday();
+  const save = useSaveStep();
+  const remove = useDeleteStep();
+  const [newId] = useState(() => uuid());
+  const [isAsking, setAsking] = useState(false);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(stepFormSchema),
+    defaultValues: {
+      kind: step?.kind ?? 'office',
+      date: step?.date ?? today,
+      note: step?.note ?? '',
+    },
+  });
+  const { isDirty, errors } = formState;
+  const { field: kind } = useController({ control, name: 'kind' });
+  const { field: date } = useController({ control, name: 'date' });
+  const { field: note } = useController({ control, name: 'note' });
+
+  const leave = (): void => (isDirty ? setAsking(true) : onClose());
+  const submit = handleSubmit((fields) => {
+    const saved = step ? revised(step, fields) : { ...newRecord(newId), disputeId, ...fields };
+    save.mutate(saved, { onSuccess: onClose });
+  });
+
+  return (
+    <Sheet
+      title={t(step ? 'steps.one' : 'steps.add')}
+      onDismiss={leave}
+      actions={[
+        { title: t('action.cancel'), variant: 'secondary', onPress: leave },
+        { title: t('action.save'), disabled: save.isPending, onPress: submit },
+      ]}
+    >
+      <Failure error={save.error} />
+      <Choice
+        label={t('steps.kind')}
+        options={STEP_KINDS}
+        labelOf={(option) => t(`terms.step.${option}`)}
+        iconOf={(option) => STEP_ICONS[option]}
+        value={kind.value}
+        onChange={kind.onChange}
+      />
+      <DateField
+        label={t('event.date')}
+        latest={today}
+        value={date.value}
+        onChange={date.onChange}
+        error={describeInvalid(errors.date, words)}
+      />
+      <CountedField
+        multiline
+        label={t('steps.note')}
+        placeholder={t('steps.noteHint')}
+        limit={STEP_NOTE_LIMIT}
+        value={note.value}
+        onChangeText={note.onChange}
+      />
+      {step && (
+        <DeleteButton
+          title={t('steps.delete')}
+          question={t('steps.confirmDelete')}
+          write={remove}
+          target={step}
+          onDeleted={onClose}
+        />
+      )}
+      {isAsking && <DiscardDialog onKeep={() => setAsking(false)} onDiscard={onClose} />}
+    </Sheet>
+  );
+}

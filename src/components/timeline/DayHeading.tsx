@@ -1,0 +1,27 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Day } from '@/domain/days';
+import { useWording } from '@/hooks/useWording';
+import { approx } from '@/i18n/wording';
+import { useTheme } from '@/theme/theme';
+import { space } from '@/theme/tokens';
+import { Text } from '../ui/Text';
+
+export const DayHeading = memo(function DayHeading({ day }: { day: Day }): ReactNode {
+  const { t, date } = useWording();
+  const { colors } = useTheme();
+  const max =
+    day.maxPeakDb === null ? '' : ` · ${t('timeline.max', { level: approx(day.maxPeakDb) })}`;
+  return (
+    <View accessible role="heading" style={[styles.heading, { backgroundColor: colors.page }]}>
+      <Text variant="strong">{date(day.date, 'weekday')}</Text>
+      <Text variant="caption" color="secondary">
+        {t('terms.events', { count: day.events.length }) + max}
+      </Text>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xs },
+});

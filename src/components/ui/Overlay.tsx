@@ -1,0 +1,114 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '@/theme/theme';
+import { DOUBLE_TAP_MS, radius, size, space } from '@/theme/tokens';
+import { Button, type ButtonProps } from './Button';
+import { Row } from './Layout';
+import { Scroller } from './Scroller';
+import { Text } from './Text';
+
+interface OverlayProps {
+  title: string;
+  /** The scrim was tapped, or the system's back button. */
+  onDismiss: () => void;
+  /** They stay in view, above the keyboard, while the rest scrolls. */
+  actions?: readonly ButtonProps[];
+  children?: ReactNode;
+}
+
+function Overlay({
+  kind,
+  title,
+  onDismiss,
+  actions,
+  children,
+}: OverlayProps & { kind: 'sheet' | 'dialog' }): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isSheet = kind === 'sheet';
+
+  // The second half of the double tap that opened it must not close it.
+  const openedAt = useRef(0);
+  useEffect(() => void (openedAt.current = performance.now()), []);
+  const onScrimPress = (): void => {
+    if (performance.now() - openedAt.current >= DOUBLE_TAP_MS) onDismiss();
+  };
+
+  return (
+    <Modal
+      visible={useIsFocused()}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.scrim,
+          isSheet && styles.low,
+          { backgroundColor: colors.scrim, paddingTop: insets.top },
+        ]}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onScrimPress}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          onAccessibilityEscape={onDismiss}
+          style={[
+            styles.panel,
+            styles[kind],
+            { backgroundColor: colors.card, paddingBottom: isSheet ? insets.bottom : 0 },
+          ]}
+        >
+          {isSheet && <View style={[styles.handle, { backgroundColor: colors.fieldBorder }]} />}
+          <Scroller contentContainerStyle={styles.content}>
+            <Text role="heading" variant={isSheet ? 'heading' : 'subheading'}>
+              {title}
+            </Text>
+            {children}
+          </Scroller>
+          {actions && (
+            <Row wrap style={styles.actions}>
+              {actions.map((action) => (
+                <Button key={action.title} fill {...action} />
+              ))}
+            </Row>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+export const Sheet = (props: OverlayProps): ReactNode => <Overlay {...props} kind="sheet" />;
+export const Dialog = (props: OverlayProps): ReactNode => <Overlay {...props} kind="dialog" />;
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'center' },
+  low: { justifyContent: 'flex-end' },
+  panel: { flexShrink: 1, marginTop: space.lg },
+  sheet: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  dialog: {
+    marginHorizontal: space.lg,
+    marginBottom: space.lg,
+    paddingTop: space.sm,
+    borderRadius: radius.sheet,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: size.badge,
+    height: space.xs,
+    marginTop: space.sm,
+    borderRadius: radius.mark,
+  },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  actions: { padding: space.lg, paddingTop: space.xs },
+});

@@ -1,0 +1,51 @@
+import { use, useRef, type ReactNode } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useTheme } from '@/theme/theme';
+import { size, space, typeScale } from '@/theme/tokens';
+import { Field, useFieldFrame, type FieldProps } from './Field';
+import { FocusedFieldContext } from './Scroller';
+
+// No maxLength: it cuts Hangul in the middle of a syllable.
+export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'style'>, FieldProps {}
+
+export function TextField({
+  label,
+  help,
+  error,
+  counter,
+  fill,
+  ...input
+}: TextFieldProps): ReactNode {
+  const { colors, scheme } = useTheme();
+  const frame = useFieldFrame(Boolean(error));
+  const self = useRef<TextInput>(null);
+  const focusedRef = use(FocusedFieldContext);
+  return (
+    <Field {...{ label, help, error, counter, fill }}>
+      <TextInput
+        aria-label={label ?? input.placeholder}
+        placeholderTextColor={colors.tertiary}
+        keyboardAppearance={scheme}
+        {...input}
+        ref={self}
+        onFocus={() => void (focusedRef.current = self.current)}
+        onBlur={() => void (focusedRef.current === self.current && (focusedRef.current = null))}
+        style={[frame, styles.input, input.multiline && styles.multiline, { color: colors.text }]}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    paddingHorizontal: space.md,
+    fontFamily: typeScale.body.fontFamily,
+    fontSize: typeScale.body.fontSize,
+  },
+  multiline: {
+    minHeight: size.field * 1.5,
+    maxHeight: size.field * 3,
+    paddingVertical: space.md,
+    textAlignVertical: 'top',
+  },
+});

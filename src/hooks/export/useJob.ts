@@ -1,0 +1,44 @@
+import { useEffect, useRef, useState } from 'react';
+import type { Job } from '@/lib/job';
+
+export interface JobRunner {
+  /** Null while nothing runs. */
+  progress: number | null;
+  error: unknown;
+  /** Does nothing while another job of this runner is going. */
+  run: (work: (job: Job) => Promise<void>) => void;
+  /** Cancels the job and forgets its error. */
+  reset: () => void;
+}
+
+export function useJob(): JobRunner {
+  const [progress, setProgress] = useState<number | null>(null);
+  const [error, setError] = useState<unknown>();
+  const current = useRef<AbortController>(undefined);
+  useEffect(() => () => current.current?.abort(), []);
+
+  function reset(): void {
+    current.current?.abort();
+    current.current = undefined;
+    setProgress(null);
+    setError(undefined);
+  }
+
+  function run(work: (job: Job) => Promise<void>): void {
+    if (current.current) return;
+    const { signal } = (current.current = new AbortController());
+    const finish = (failure?: unknown): void => {
+      if (signal.aborted) return;
+      reset();
+      setError(failure);
+    };
+    const onProgress = (fraction: number): void => {
+      if (!signal.aborted) setProgress(fraction);
+    };
+    setError(undefined);
+    setProgress(0);
+    work({ signal, onProgress }).then(() => finish(), finish);
+  }
+
+  return { progress, error, run, reset };
+}

@@ -1,0 +1,46 @@
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
+
+/** How much of a log a query holds. The smaller two let a screen open before the rest is read. */
+export type LogSpan = 'today' | 'month' | 'whole';
+
+export const keys = {
+  settings: ['settings'],
+  disputes: ['disputes'],
+  microphone: ['microphone'],
+  inDispute: (id: string): QueryKey => ['dispute', id],
+  steps: (id: string): QueryKey => ['dispute', id, 'steps'],
+  logs: (id: string): QueryKey => ['dispute', id, 'log'],
+  log: (id: string, span: LogSpan): QueryKey => ['dispute', id, 'log', span],
+};
+
+/** Only this app writes the store, so what was read stays true until a write patches it. */
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        retryOnMount: false,
+        staleTime: Infinity,
+        gcTime: Infinity,
+        structuralSharing: false,
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+/** Applies a finished write to cached data. The change must be safe to apply twice. */
+export function patchCache<T>(
+  client: QueryClient,
+  queryKey: QueryKey,
+  change: (data: T) => T,
+): void {
+  for (const query of client.getQueryCache().findAll({ queryKey })) {
+    const apply = (): void =>
+      void client.setQueryData<T>(query.queryKey, (data) => data && change(data));
+    apply();
+    // A read that is under way may have passed this write by.
+    if (query.state.fetchStatus === 'fetching') query.promise?.then(apply, () => undefined);
+  }
+}

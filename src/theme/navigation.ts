@@ -1,0 +1,39 @@
+import type { NativeStackNavigationOptions } from 'expo-router';
+import type { BottomTabNavigationOptions } from 'expo-router/js-tabs';
+import type { Palette } from './colors';
+import { size, space, typeScale } from './tokens';
+
+type HeaderOptions = NativeStackNavigationOptions & BottomTabNavigationOptions;
+
+const headerOptions = (colors: Palette): HeaderOptions => ({
+  headerStyle: { backgroundColor: colors.header },
+  headerTintColor: colors.onHeader,
+  headerTitleStyle: {
+    fontFamily: typeScale.subheading.fontFamily,
+    fontSize: typeScale.subheading.fontSize,
+  },
+  headerShadowVisible: false,
+});
+
+export const stackOptions = (colors: Palette): NativeStackNavigationOptions => ({
+  ...headerOptions(colors),
+  contentStyle: { backgroundColor: colors.page },
+});
+
+export const tabOptions = (colors: Palette, bottomInset: number): BottomTabNavigationOptions => ({
+  ...headerOptions(colors),
+  headerTitleAlign: 'left',
+  headerRightContainerStyle: { paddingRight: space.xs, flexBasis: 'auto' },
+  sceneStyle: { backgroundColor: colors.page },
+  tabBarActiveTintColor: colors.accent,
+  tabBarInactiveTintColor: colors.tertiary,
+  tabBarLabelPosition: 'below-icon',
+  tabBarLabelStyle: typeScale.tiny,
+  tabBarAllowFontScaling: false,
+  tabBarStyle: {
+    height: size.tabBar + bottomInset,
+    paddingTop: space.xs,
+    backgroundColor: colors.card,
+    borderTopColor: colors.divider,
+  },
+});
