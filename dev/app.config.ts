@@ -1,0 +1,15 @@
+import 'tsx/cjs';
+import type { ExpoConfig } from 'expo/config';
+import app from '../app.config';
+
+const { name, slug, version, scheme, extra } = app;
+
+export default {
+  name,
+  slug,
+  version,
+  scheme,
+  extra: { ...extra, router: { sitemap: false } },
+  platforms: ['web'],
+  web: { output: 'single', favicon: '../assets/icon.png' },
+} satisfies ExpoConfig;

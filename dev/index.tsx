@@ -1,0 +1,36 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
+import { createPcmMeter } from '@/device/pcm/pcmMeter';
+import { Root } from '@/Root';
+import type { Services } from '@/services/services';
+import { BrowserDateInput } from './browser/BrowserDateInput';
+import { files } from './browser/files';
+import { microphone } from './browser/microphone';
+import { printer, sharing } from './browser/printing';
+import * as system from './browser/system';
+import { readOptions } from './options';
+import { openRepository } from './repository';
+import { createScriptedMeter } from './scriptedMeter';
+import { setStage } from './stage';
+
+const options = readOptions();
+setStage();
+// As on a phone, a tab that is not shown leaves the layout.
+enableScreens();
+
+void openRepository(options.sample).then((repository) => {
+  const services: Services = {
+    ...system,
+    repository,
+    files,
+    printer,
+    sharing,
+    DateInput: BrowserDateInput,
+    meter:
+      options.meter === 'microphone'
+        ? createPcmMeter(microphone)
+        : createScriptedMeter(options.meter === 'denied' ? 'denied' : 'granted'),
+  };
+  registerRootComponent(() => <Root services={services} />);
+});
