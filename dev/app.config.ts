@@ -11,5 +11,5 @@ export default {
   scheme,
   extra: { ...extra, router: { sitemap: false } },
   platforms: ['web'],
-  web: { output: 'single', favicon: '../assets/icon.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/icon.png') },
 } satisfies ExpoConfig;
