@@ -75,3 +75,10 @@ export const aBackup = (fields = {}) => ({
   events: [],
   ...fields,
 });
+
+/** In order from 1 March, 17 minutes apart. */
+export const manyEvents = (count: number, fieldsOf = (_index: number) => ({})) =>
+  Array.from({ length: count }, (_, index) => {
+    const wall = new Date(Date.UTC(2026, 2, 1) + index * 17 * 60_000);
+    return anEvent({ startedAt: wall.toISOString().replace('Z', '+09:00'), ...fieldsOf(index) });
+  });

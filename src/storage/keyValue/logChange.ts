@@ -7,6 +7,12 @@ import type { Folder, WritePage } from './folder';
 import { decodePage, type Head, type PageRef } from './format';
 import { pack } from './packing';
 
+/** The events whose stored copies are still to be found, by id. */
+type Sought = Map<string, NoiseEvent>;
+
+const couldHold = (page: PageRef, event: NoiseEvent): boolean =>
+  holdsDate(page, dateOf(event.startedAt));
+
 /** One change to a dispute's events. It writes new pages and builds the head that lists them. */
 export class LogChange {
   constructor(
@@ -17,31 +23,28 @@ export class LogChange {
 
   /** Takes out the stored copy of one event, reading as few pages as it can. */
   async takeOutOne(event: NoiseEvent, purpose: 'save' | 'delete'): Promise<void> {
-    const ids = this.takeOutOfHead([event]);
-    if (ids.size === 0) return;
-    const date = dateOf(event.startedAt);
+    const sought = this.takeOutOfHead([event]);
     // An event that was never revised is new or a retry. It can't be under another date, and a
     // page that won't open must not stop it from being recorded.
     const isFresh = purpose === 'save' && event.createdAt === event.updatedAt;
-    const likely = this.head.pages.filter((page) => holdsDate(page, date));
-    const quotedId = JSON.stringify(event.id);
-
-    for (const page of isFresh ? likely : new Set([...likely, ...this.head.pages])) {
-      const reading = this.folder.readPage(page);
-      const text = await (isFresh ? reading.catch(() => null) : reading);
-      if (text?.includes(quotedId)) await this.takeOutOfPage(page, text, ids);
-      if (ids.size === 0) return;
-    }
+    const likely = this.head.pages.filter((page) => couldHold(page, event));
+    const pages = isFresh ? likely : new Set([...likely, ...this.head.pages]);
+    const failure = await this.search(pages, sought, async (page, text) => {
+      if (text?.includes(JSON.stringify(event.id))) await this.takeOutOfPage(page, text, sought);
+    });
+    if (failure && !isFresh) throw failure;
   }
 
   async takeOutAll(events: readonly NoiseEvent[], pace: Pace): Promise<void> {
-    const ids = this.takeOutOfHead(events);
+    const sought = this.takeOutOfHead(events);
     const pages = [...this.head.pages].reverse();
-    for (const [index, page] of pages.entries()) {
-      if (ids.size === 0) return;
-      await this.takeOutOfPage(page, await this.folder.readPage(page), ids);
-      await pace(index / pages.length);
-    }
+    const losses = new Map<PageRef, number>();
+    const failure = await this.search(pages, sought, async (page, text) => {
+      losses.set(page, await this.takeOutOfPage(page, text, sought));
+      await pace(losses.size / pages.length);
+    });
+    if (failure) throw failure;
+    for (const [page, lost] of losses) if (lost > 0) this.writeOff(page, lost, sought);
   }
 
   /** Adds to the head, and moves its oldest events to a page whenever it is full. */
@@ -58,22 +61,49 @@ export class LogChange {
     return inBatches(events, pace, (batch) => this.add(batch));
   }
 
-  /** Returns the ids that were not there. */
-  private takeOutOfHead(events: readonly NoiseEvent[]): Set<string> {
-    const ids = new Set(events.map(({ id }) => id));
-    this.head = { ...this.head, events: this.head.events.filter(({ id }) => !ids.delete(id)) };
-    return ids;
+  /** Passes by a page that won't open, and returns its error if an event may still be in it. */
+  private async search(
+    pages: Iterable<PageRef>,
+    sought: Sought,
+    visit: (page: PageRef, text: string | null) => Promise<void>,
+  ): Promise<unknown> {
+    let failure: unknown;
+    for (const page of pages) {
+      if (sought.size === 0) break;
+      await this.folder.readPage(page).then(
+        (text) => visit(page, text),
+        (error: unknown) => void (failure = error),
+      );
+    }
+    return sought.size > 0 ? failure : undefined;
   }
 
-  private async takeOutOfPage(page: PageRef, text: string | null, ids: Set<string>): Promise<void> {
+  private takeOutOfHead(events: readonly NoiseEvent[]): Sought {
+    const sought = new Map(events.map((event) => [event.id, event]));
+    this.head = { ...this.head, events: this.head.events.filter(({ id }) => !sought.delete(id)) };
+    return sought;
+  }
+
+  /** Returns how many of the page's events can't be read. */
+  private async takeOutOfPage(page: PageRef, text: string | null, sought: Sought): Promise<number> {
     const { valid, damaged } = decodePage(text);
-    const kept = valid.filter(({ id }) => !ids.delete(id));
-    if (kept.length === valid.length) return;
-    const rewritten = kept.length > 0 ? [await this.writePage(kept)] : [];
-    this.head = {
-      ...this.head,
-      pages: this.head.pages.flatMap((other) => (other === page ? rewritten : other)),
-      damaged: [...this.head.damaged, ...damaged],
-    };
+    const kept = valid.filter(({ id }) => !sought.delete(id));
+    if (kept.length < valid.length) {
+      this.replace(page, kept.length > 0 ? [await this.writePage(kept)] : []);
+      this.head = { ...this.head, damaged: [...this.head.damaged, ...damaged] };
+    }
+    return page.count - valid.length;
+  }
+
+  /** Events that a restore brings back to a damaged page's dates are no longer missing from it. */
+  private writeOff(page: PageRef, lost: number, added: Sought): void {
+    const back = [...added.values()].filter((event) => couldHold(page, event)).slice(-lost);
+    for (const { id } of back) added.delete(id);
+    this.replace(page, [{ ...page, count: page.count - back.length }]);
+  }
+
+  private replace(page: PageRef, others: PageRef[]): void {
+    const pages = this.head.pages.flatMap((each) => (each === page ? others : each));
+    this.head = { ...this.head, pages };
   }
 }

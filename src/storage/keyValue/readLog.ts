@@ -1,24 +1,36 @@
 import type { NoiseEvent } from '@/domain/event';
 import { shiftDate, type DateKey } from '@/domain/localTime';
 import { eventsSince, mergeInto, type EventLog } from '@/domain/log';
+import { recordSchema } from '@/domain/record';
 import type { RecentWindow } from '../repository';
 import type { Folder } from './folder';
 import { decodePage, type Head, type PageRef } from './format';
 
 type ReadPage = (page: PageRef) => Promise<readonly NoiseEvent[]>;
 
+const identified = recordSchema.pick({ id: true });
+
 const newestOf = (pages: readonly PageRef[]): PageRef =>
   pages.reduce((newest, page) => (page.to >= newest.to ? page : newest));
 
+/** A damaged entry stops counting once a restore has brought back a sound copy. */
+function countMissing(damaged: readonly unknown[], events: readonly NoiseEvent[]): number {
+  if (damaged.length === 0) return 0;
+  const ids = new Set<unknown>(events.map(({ id }) => id));
+  return damaged.filter((entry) => !ids.has(identified.safeParse(entry).data?.id)).length;
+}
+
 async function readSince(head: Head, read: ReadPage, since: DateKey | null): Promise<EventLog> {
   const events: NoiseEvent[] = [];
-  let unreadable = head.damaged.length;
+  let unreadable = 0;
   for (const page of head.pages.filter(({ to }) => to >= (since ?? ''))) {
     const found = await read(page);
     unreadable += Math.max(0, page.count - found.length);
     mergeInto(events, found);
   }
-  return { events: eventsSince(mergeInto(events, head.events), since), since, unreadable };
+  mergeInto(events, head.events);
+  unreadable += countMissing(head.damaged, events);
+  return { events: eventsSince(events, since), since, unreadable };
 }
 
 /** Goes back a page at a time, to the earliest date that the pages read so far cover whole. */

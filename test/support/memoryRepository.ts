@@ -1,0 +1,50 @@
+import { compareEvents } from '@/domain/event';
+import { Fault } from '@/domain/fault';
+import { DEFAULT_SETTINGS, settingsSchema } from '@/domain/settings';
+import { compareSteps } from '@/domain/step';
+import type { Repository } from '@/storage/repository';
+
+/** The repository as maps. Set `failsOnSave` to refuse every write. */
+export function memoryRepository({ disputes = [], events = [], steps = [], settings = {} } = {}) {
+  const byId = (records) => new Map(records.map((record) => [record.id, record]));
+  const maps = { disputes: byId(disputes), events: byId(events), steps: byId(steps) };
+  let current = { ...DEFAULT_SETTINGS, ...settings };
+  const within = (map, id) => [...map.values()].filter(({ disputeId }) => disputeId === id);
+  const put = (map, records) => records.forEach((record) => map.set(record.id, record));
+  const write =
+    (change) =>
+    async (...input) => {
+      if (repository.failsOnSave) throw new Fault('storeWrite');
+      return change(...input);
+    };
+
+  const repository: Repository & { failsOnSave: boolean } = {
+    failsOnSave: false,
+    loadSettings: async () => current,
+    saveSettings: write((changes) => (current = settingsSchema.parse({ ...current, ...changes }))),
+    resetSettings: write(() => void (current = DEFAULT_SETTINGS)),
+    listDisputes: async () => ({ disputes: [...maps.disputes.values()], unreadable: 0 }),
+    saveDispute: write((dispute) => put(maps.disputes, [dispute])),
+    deleteDispute: write((id) => {
+      maps.disputes.delete(id);
+      for (const map of [maps.events, maps.steps])
+        within(map, id).forEach((record) => map.delete(record.id));
+    }),
+    listEvents: async (id) => ({
+      events: within(maps.events, id).sort(compareEvents),
+      since: null,
+      unreadable: 0,
+    }),
+    saveEvent: write((event) => put(maps.events, [event])),
+    saveEvents: write((_id, saved) => put(maps.events, saved)),
+    deleteEvent: write(({ id }) => void maps.events.delete(id)),
+    listSteps: async (id) => within(maps.steps, id).sort(compareSteps),
+    saveSteps: write((_id, saved) => put(maps.steps, saved)),
+    deleteStep: write(({ id }) => void maps.steps.delete(id)),
+    deleteAll: write(() => {
+      Object.values(maps).forEach((map) => map.clear());
+      current = DEFAULT_SETTINGS;
+    }),
+  };
+  return repository;
+}
