@@ -63,7 +63,7 @@ const config: ExpoConfig = {
       opens: '09:00',
       closes: '18:00',
       name: {
-        en: 'Floor Noise Neighbor Center (층간소음 이웃사이센터)',
+        en: 'Floor Noise Neighbor Center\n(층간소음 이웃사이센터)',
         ko: '층간소음 이웃사이센터',
       },
       operator: { en: 'Korea Environment Corporation', ko: '한국환경공단' },

@@ -11,7 +11,7 @@ import { useTheme } from '@/theme/theme';
 const TABS = [
   ['record', 'mic'],
   ['timeline', 'time'],
-  ['patterns', 'stats-chart'],
+  ['patterns', 'bar-chart'],
   ['report', 'document-text'],
   ['settings', 'settings'],
 ] as const;

@@ -21,8 +21,8 @@ export const lightPalette = {
   amberTint: '#FEF3C7',
   scrim: 'rgba(0, 0, 0, 0.5)',
   nightBand: '#E2E8F0',
-  ramp1: '#DDD6FE',
-  ramp2: '#A78BFA',
+  ramp1: '#CDBFFD',
+  ramp2: '#A280F8',
   ramp3: '#7C3AED',
   ramp4: '#4C1D95',
 };

@@ -11,6 +11,7 @@ export const size = {
   smallIcon: 18,
   icon: 24,
   badge: 40,
+  tile: 64,
   emblem: 80,
   addButton: 56,
   tabBar: 60,
@@ -49,4 +50,4 @@ export const typeScale = {
 export type TypeStyle = keyof typeof typeScale;
 
 /** Two taps closer together than this are one intention. */
-export const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 350;

@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { writeBackup } from '@/backup/writeBackup';
+import type { Timestamp } from '@/domain/localTime';
 import type { MakeFiles } from '@/hooks/export/useShareFlow';
 import { useSaveSettings } from '@/hooks/mutations/useSettingsWrites';
 import { useCountNewerThan } from '@/hooks/queries/useLog';
@@ -27,12 +28,18 @@ export function BackupCard(): ReactNode {
   const newer = useCountNewerThan(lastBackupAt);
   const [isSharing, setSharing] = useState(false);
   const [leftOut, setLeftOut] = useState(0);
+  const madeAt = useRef<Timestamp>(null);
 
   const make: MakeFiles = async (job) => {
     const { file, exportedAt, unreadable } = await writeBackup(repository, files, job);
-    saveSettings.mutate({ lastBackupAt: exportedAt });
+    madeAt.current = exportedAt;
     setLeftOut(unreadable);
     return [file];
+  };
+  // A file that never reached the share sheet is no backup.
+  const onShared = (): void => {
+    setSharing(false);
+    saveSettings.mutate({ lastBackupAt: madeAt.current });
   };
   const newerText = newer ? t('backup.newer', { count: newer }) : t('backup.noneNewer');
 
@@ -61,7 +68,7 @@ export function BackupCard(): ReactNode {
       />
       <RestoreButton />
       {isSharing && (
-        <ShareDialog make={make} onClose={() => setSharing(false)}>
+        <ShareDialog make={make} onShared={onShared} onClose={() => setSharing(false)}>
           <Banner icon="lock-open" text={t('backup.readable')} />
         </ShareDialog>
       )}

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import type { NoiseEvent } from '@/domain/event';
 import { clockOf } from '@/domain/localTime';
 import { useDeleteEvent } from '@/hooks/mutations/useEventWrites';
+import { useSettings } from '@/hooks/queries/useSettings';
 import { useDisputePrompt } from '@/hooks/useDisputePrompt';
 import { useWording } from '@/hooks/useWording';
 import { useIsMeasuring } from '@/stores/capture.store';
 import { openDraft, useDraftsStore } from '@/stores/drafts.store';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { ElapsedClock } from './ElapsedClock';
 import { LevelTrace, LiveLevel } from './LiveLevel';
@@ -53,6 +54,7 @@ export function Readout({ isRoomy }: { isRoomy: boolean }): ReactNode {
   const { t } = useWording();
   const isMeasuring = useIsMeasuring();
   const prompt = useDisputePrompt();
+  const { activeDisputeId } = useSettings();
   const lastLogged = useDraftsStore((state) => state.lastLogged);
   const clock = <ElapsedClock variant={isRoomy ? 'display' : 'heading'} />;
 
@@ -67,18 +69,18 @@ export function Readout({ isRoomy }: { isRoomy: boolean }): ReactNode {
   }
   if (prompt) {
     return (
-      <>
+      <Column gap="sm">
         <Text role="heading" variant="subheading" centered>
           {prompt.title}
         </Text>
         <Text variant="note" color="secondary" centered>
           {prompt.help}
         </Text>
-        <Button {...prompt.action} />
-      </>
+        <Button {...prompt.action} />{' '}
+      </Column>
     );
   }
-  if (lastLogged) return <Receipt event={lastLogged} />;
+  if (lastLogged && lastLogged.disputeId === activeDisputeId) return <Receipt event={lastLogged} />;
   return (
     <>
       {clock}

@@ -10,14 +10,21 @@ import { Failure } from './Failure';
 interface ShareDialogProps {
   make: MakeFiles;
   onClose: () => void;
+  /** The share sheet has opened and closed. */
+  onShared?: () => void;
   /** More to say beside the defamation warning. */
   children?: ReactNode;
 }
 
 /** The one way that a file leaves the app: the warning, then progress, then the share sheet. */
-export function ShareDialog({ make, onClose, children }: ShareDialogProps): ReactNode {
+export function ShareDialog({
+  make,
+  onClose,
+  onShared = onClose,
+  children,
+}: ShareDialogProps): ReactNode {
   const { t } = useWording();
-  const { progress, error, parts, opened, begin, sharePart } = useShareFlow(make, onClose);
+  const { progress, error, parts, opened, begin, sharePart } = useShareFlow(make, onShared);
   const cancel = { title: t('action.cancel'), variant: 'secondary', onPress: onClose } as const;
   // A stray tap outside must not throw away minutes of printing.
   const stay = (): void => undefined;

@@ -26,6 +26,7 @@ export function TypeChoice({ value, onChange }: TypeChoiceProps): ReactNode {
   return (
     <Choice
       label={words.t('details.type')}
+      shape="tile"
       options={NOISE_TYPES}
       labelOf={words.type}
       iconOf={(type) => TYPE_ICONS[type]}

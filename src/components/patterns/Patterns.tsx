@@ -44,7 +44,7 @@ export function Patterns({ records }: RecordsProps): ReactNode {
       )}
       {isLoaded && !figures.pattern && (
         <Placard
-          icon="stats-chart-outline"
+          icon="bar-chart-outline"
           title={t('patterns.tooFew')}
           help={t('patterns.tooFewHelp', { needed: MIN_PATTERN_EVENTS, found: figures.count })}
           action={wayOut}

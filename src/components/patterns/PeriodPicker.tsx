@@ -3,7 +3,7 @@ import { isInOrder, PRESET_DAYS, type Period, type PeriodChoice } from '@/domain
 import type { Step } from '@/domain/step';
 import { useWording } from '@/hooks/useWording';
 import { DateField } from '../common/DateField';
-import { Chip, ChipStrip } from '../ui/Chip';
+import { Chip, ChipStrip, ChipTrack } from '../ui/Chip';
 import { Field } from '../ui/Field';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -40,6 +40,7 @@ export function PeriodPicker({ choice, period, steps, onChange }: PeriodPickerPr
     <Chip
       key={keyOf(option)}
       role="radio"
+      shape={option.kind === 'step' ? 'pill' : 'segment'}
       label={label}
       selected={keyOf(option) === keyOf(choice)}
       onPress={() => onChange(option)}
@@ -49,7 +50,7 @@ export function PeriodPicker({ choice, period, steps, onChange }: PeriodPickerPr
   return (
     <Column gap="sm">
       <Column gap="sm" role="radiogroup" aria-label={t('period.title')}>
-        <ChipStrip>{options.map(chip)}</ChipStrip>
+        <ChipTrack>{options.map(chip)}</ChipTrack>
         {steps.length > 0 && <ChipStrip>{sinceSteps.map(chip)}</ChipStrip>}
       </Column>
       {choice.kind === 'custom' ? (

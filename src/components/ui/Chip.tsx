@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
+import { PixelRatio, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useTheme } from '@/theme/theme';
 import { radius, size, space } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** A segment sits in a `ChipTrack`. A tile has its icon above its label, four to a line. */
+export type ChipShape = 'pill' | 'segment' | 'tile';
 
 interface ChipProps {
   label: string;
@@ -14,6 +17,7 @@ interface ChipProps {
   spokenLabel?: string;
   selected?: boolean;
   icon?: IconName;
+  shape?: ChipShape;
   disabled?: boolean;
 }
 
@@ -22,24 +26,34 @@ export function Chip({
   spokenLabel = label,
   selected,
   icon,
+  shape = 'pill',
   ...props
 }: ChipProps): ReactNode {
   const { colors } = useTheme();
+  const isTile = shape === 'tile';
   return (
     <Touchable
       {...props}
       aria-label={spokenLabel}
       aria-checked={selected}
       style={[
-        styles.chip,
+        styles.pill,
+        styles[shape],
+        isTile && { minWidth: size.tile * PixelRatio.getFontScale() },
         selected
           ? { backgroundColor: colors.accent, borderColor: colors.accent }
           : { backgroundColor: colors.inset, borderColor: colors.divider },
       ]}
     >
-      {icon && <Icon name={icon} size={size.smallIcon} color={selected ? 'onAccent' : 'accent'} />}
+      {icon && (
+        <Icon
+          name={icon}
+          size={isTile ? size.icon : size.smallIcon}
+          color={selected ? 'onAccent' : 'accent'}
+        />
+      )}
       <Text
-        variant="label"
+        variant={isTile ? 'caption' : 'label'}
         color={selected ? 'onAccent' : 'text'}
         numberOfLines={1}
         style={styles.label}
@@ -47,6 +61,16 @@ export function Chip({
         {label}
       </Text>
     </Touchable>
+  );
+}
+
+/** Joins a few segments across the page. */
+export function ChipTrack({ children }: { children: ReactNode }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.track, { backgroundColor: colors.inset, borderColor: colors.divider }]}>
+      {children}
+    </View>
   );
 }
 
@@ -65,7 +89,7 @@ export function ChipStrip(props: ViewProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chip: {
+  pill: {
     flexShrink: 1,
     justifyContent: 'center',
     gap: space.xs,
@@ -73,7 +97,17 @@ const styles = StyleSheet.create({
     borderRadius: radius.chip,
     borderWidth: 1,
   },
+  segment: { flexGrow: 1, paddingHorizontal: space.xs, borderWidth: 0 },
+  tile: {
+    flexDirection: 'column',
+    flexGrow: 1,
+    flexBasis: '21%',
+    paddingHorizontal: 0,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+  },
   label: { flexShrink: 1 },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.chip, borderWidth: 1 },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
   stripContent: { gap: space.sm, paddingHorizontal: space.lg },
 });

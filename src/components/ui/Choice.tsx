@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Chip } from './Chip';
+import { Chip, type ChipShape } from './Chip';
 import { Field } from './Field';
 import type { IconName } from './Icon';
 import { Row } from './Layout';
@@ -11,6 +11,7 @@ interface ChoiceProps<T> {
   onChange: (value: T) => void;
   labelOf: (option: T) => string;
   iconOf?: (option: T) => IconName;
+  shape?: ChipShape;
   help?: string;
 }
 
@@ -21,6 +22,7 @@ export function Choice<T extends string>({
   onChange,
   labelOf,
   iconOf,
+  shape,
   ...field
 }: ChoiceProps<T>): ReactNode {
   return (
@@ -30,6 +32,7 @@ export function Choice<T extends string>({
           <Chip
             key={option}
             role="radio"
+            shape={shape}
             label={labelOf(option)}
             icon={iconOf?.(option)}
             selected={option === value}

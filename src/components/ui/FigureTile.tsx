@@ -36,7 +36,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: '40%',
     alignSelf: 'stretch',
-    justifyContent: 'center',
     paddingVertical: space.md,
     paddingHorizontal: space.xs,
     borderRadius: radius.card,

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme/theme';
@@ -29,12 +29,12 @@ function Overlay({
   const insets = useSafeAreaInsets();
   const isSheet = kind === 'sheet';
 
-  // The second half of the double tap that opened it must not close it.
-  const openedAt = useRef(0);
-  useEffect(() => void (openedAt.current = performance.now()), []);
-  const onScrimPress = (): void => {
-    if (performance.now() - openedAt.current >= DOUBLE_TAP_MS) onDismiss();
-  };
+  // The second half of the double tap that opened it must not close it, or choose anything in it.
+  const [isOpening, setOpening] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setOpening(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <Modal
@@ -57,7 +57,7 @@ function Overlay({
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={onScrimPress}
+          onPress={onDismiss}
           style={StyleSheet.absoluteFill}
         />
         <View
@@ -83,6 +83,7 @@ function Overlay({
             </Row>
           )}
         </View>
+        {isOpening && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -23,6 +23,8 @@ export function Touchable({
     <Pressable
       {...props}
       role={role}
+      // Android's click would be heard at night, and measured.
+      android_disableSound
       disabled={disabled}
       style={({ pressed }) => [
         styles.target,
