@@ -6,7 +6,7 @@ import { failingAs } from '@/domain/fault';
 import { timestampSchema } from '@/domain/localTime';
 import { stepSchema } from '@/domain/step';
 import { inBatches, pacer, type Job } from '@/lib/job';
-import { parseJson } from '@/lib/json';
+import { byteLength, parseJson } from '@/lib/json';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
@@ -16,7 +16,9 @@ import {
 } from './format';
 import { Refusal, type Flaw, type RecordKind } from './refusal';
 
-const labelSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.unknown().optional() });
+const BOM_BYTES = 3;
+
+const labelSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number().catch(0) });
 const envelopeSchema = z.object({
   version: z.literal(BACKUP_VERSION),
   exportedAt: timestampSchema,
@@ -32,7 +34,7 @@ function check<T>(schema: z.ZodType<T>, value: unknown, record?: Flaw['record'])
   return result.data;
 }
 
-function openEnvelope(fileText: string): z.infer<typeof envelopeSchema> {
+function openEnvelope(fileText: string, size: number): z.infer<typeof envelopeSchema> {
   // This also drops a byte-order mark.
   const text = fileText.trim();
   if (text === '') throw new Refusal('empty');
@@ -45,9 +47,10 @@ function openEnvelope(fileText: string): z.infer<typeof envelopeSchema> {
       `{"format":"${BACKUP_FORMAT}`.startsWith(text);
     throw new Refusal(value === undefined && text[0] === '{' && wasOurs ? 'cutOff' : 'foreign');
   }
-  if (Number(label.version) > BACKUP_VERSION) throw new Refusal('newer');
-  // Bytes that are not UTF-8 arrive as this character, and would restore as garbled memos.
-  if (text.includes('\ufffd')) throw new Refusal('encoding');
+  if (label.version > BACKUP_VERSION) throw new Refusal('newer');
+  // A byte that is not UTF-8 arrives as this three-byte character, and would garble a memo.
+  if (text.includes('\ufffd') && ![0, BOM_BYTES].includes(size - byteLength(fileText)))
+    throw new Refusal('encoding');
   return check(envelopeSchema, value);
 }
 
@@ -57,7 +60,7 @@ export async function readBackup(
   job: Job = {},
 ): Promise<Backup> {
   if (file.size > MAX_BACKUP_BYTES) throw new Refusal('tooLarge');
-  const envelope = openEnvelope(await failingAs('fileRead', () => file.text()));
+  const envelope = openEnvelope(await failingAs('fileRead', () => file.text()), file.size);
 
   async function checkAll<T>(kind: RecordKind, schema: z.ZodType<T>): Promise<T[]> {
     const records: T[] = [];

@@ -16,8 +16,7 @@ export interface WrittenBackup {
   unreadable: number;
 }
 
-// The reader takes a bare U+FFFD for a wrong encoding, so one that was typed is escaped.
-const toJson = (value: unknown): string => JSON.stringify(value).replaceAll('\ufffd', '\\ufffd');
+const toJson = (value: unknown): string => JSON.stringify(value);
 
 export async function writeBackup(
   repository: Repository,
