@@ -16,7 +16,7 @@ import { setStage } from './stage';
 
 const options = readOptions();
 setStage();
-// As on a phone, a tab that is not shown leaves the layout.
+// As on a phone, a tab that is not shown takes no focus.
 enableScreens();
 
 void openRepository(options.sample).then((repository) => {

@@ -2,6 +2,11 @@
 body {
   word-break: keep-all;
 }
+/* As on a phone, a covered screen keeps its layout. A list of rows 0 high would mount them all. */
+#root [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 [tabindex='-1'] {
   outline: none;
 }

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import { isDay, isEvent, type LogRow } from '@/domain/timeline';
 
 export type LogListRef = FlashListRef<LogRow>;
@@ -11,6 +11,16 @@ const FOLLOW_TOP = { disabled: true };
 
 /** Days, events and steps, with only the rows near the screen mounted. */
 export function LogList(props: FlashListProps<LogRow> & { ref?: Ref<LogListRef> }): ReactNode {
+  const { data, stickyHeaderIndices, renderItem, ListEmptyComponent } = props;
+  // FlashList drops its layouts while it renders. In a deferred render, which can pause, a scroll
+  // would then ask for a row that is gone. So it gets new rows in a render of their own.
+  const [rows, setRows] = useState({ data, stickyHeaderIndices, renderItem, ListEmptyComponent });
+  useEffect(
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- that second render is the point
+    () => setRows({ data, stickyHeaderIndices, renderItem, ListEmptyComponent }),
+    [data, stickyHeaderIndices, renderItem, ListEmptyComponent],
+  );
+
   return (
     <FlashList
       keyExtractor={keyOf}
@@ -18,6 +28,7 @@ export function LogList(props: FlashListProps<LogRow> & { ref?: Ref<LogListRef> 
       maintainVisibleContentPosition={FOLLOW_TOP}
       keyboardShouldPersistTaps="handled"
       {...props}
+      {...rows}
     />
   );
 }
