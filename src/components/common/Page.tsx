@@ -48,10 +48,16 @@ export function FixedPage({ actions, inTab, children }: PageProps): ReactNode {
   );
 }
 
-export function Page({ children, ...page }: PageProps): ReactNode {
+export function Page({
+  children,
+  submitCount,
+  ...page
+}: PageProps & { submitCount?: number }): ReactNode {
   return (
     <FixedPage {...page}>
-      <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
+      <Scroller submitCount={submitCount} contentContainerStyle={styles.content}>
+        {children}
+      </Scroller>
     </FixedPage>
   );
 }

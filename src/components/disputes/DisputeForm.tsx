@@ -56,7 +56,10 @@ export function DisputeForm({ dispute }: { dispute?: Dispute }): ReactNode {
   );
 
   return (
-    <Page actions={[{ title: t('action.save'), disabled: save.isPending, onPress: submit }]}>
+    <Page
+      submitCount={formState.submitCount}
+      actions={[{ title: t('action.save'), disabled: save.isPending, onPress: submit }]}
+    >
       {!dispute && <Text color="secondary">{t('dispute.intro')}</Text>}
       <Card>
         <CountedField

@@ -49,7 +49,10 @@ export function EventForm({ dispute, event }: EventFormProps): ReactNode {
   });
 
   return (
-    <Page actions={[{ title: t('action.save'), disabled: save.isPending, onPress: submit }]}>
+    <Page
+      submitCount={formState.submitCount}
+      actions={[{ title: t('action.save'), disabled: save.isPending, onPress: submit }]}
+    >
       {event && <EventFacts event={event} />}
       <Card>
         <TimingFields

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
-import type { TextStyle, ViewStyle } from 'react-native';
+import { use, useEffect, useRef, type ReactNode } from 'react';
+import type { TextStyle, View, ViewStyle } from 'react-native';
 import { useTheme } from '@/theme/theme';
 import { radius, size } from '@/theme/tokens';
 import { Column, Row } from './Layout';
+import { ScrollingContext } from './Scroller';
 import { Text } from './Text';
 
 /** The box around a text or date input. */
@@ -29,8 +30,14 @@ export interface FieldProps {
 
 export function Field({ label, help, error, counter, fill, children }: FieldProps): ReactNode {
   const note = error ?? help;
+  const self = useRef<View>(null);
+  const scrolling = use(ScrollingContext);
+  useEffect(() => {
+    if (error) scrolling?.reveal(self.current);
+  }, [error, scrolling]);
+
   return (
-    <Column gap="xs" fill={fill}>
+    <Column ref={self} collapsable={false} gap="xs" fill={fill}>
       {label !== undefined && (
         <Row>
           <Text variant="label" color="secondary" fill>

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ComponentPropsWithRef, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme/tokens';
 
-interface ColumnProps extends ViewProps {
+interface ColumnProps extends ComponentPropsWithRef<typeof View> {
   gap?: keyof typeof space;
   /** Takes the free room along its parent. */
   fill?: boolean;

@@ -1,27 +1,46 @@
-import { createContext, useRef, type ReactNode, type RefObject } from 'react';
-import { ScrollView, type ScrollViewProps, type TextInput } from 'react-native';
+import { createContext, useCallback, useMemo, useRef, type ReactNode } from 'react';
+import { ScrollView, type NativeMethods, type ScrollViewProps } from 'react-native';
 import { space } from '@/theme/tokens';
 
-/** A text field puts itself here while it has the focus. */
-export const FocusedFieldContext = createContext<RefObject<TextInput | null>>({ current: null });
+type Part = Pick<NativeMethods, 'measureInWindow'> | null;
 
-/** A ScrollView that keeps the field being typed in visible when the keyboard shrinks it. */
-export function Scroller(props: ScrollViewProps): ReactNode {
+interface Scrolling {
+  /** Scrolls just far enough to show the part. */
+  reveal: (part: Part) => void;
+  /** Keeps the part in view when the keyboard takes room away. */
+  follow: (part: Part) => void;
+  /** How often the form was submitted. Each time, a field with an error shows itself. */
+  submitCount?: number;
+}
+
+export const ScrollingContext = createContext<Scrolling | null>(null);
+
+/** A ScrollView for forms: neither the field being typed in nor an error stays out of sight. */
+export function Scroller({
+  submitCount,
+  ...props
+}: ScrollViewProps & Pick<Scrolling, 'submitCount'>): ReactNode {
   const view = useRef<ScrollView>(null);
-  const field = useRef<TextInput>(null);
+  const followed = useRef<Part>(null);
   const offset = useRef(0);
 
-  function revealField(): void {
-    field.current?.measureInWindow((_x, fieldTop, _width, fieldHeight) => {
+  const reveal = useCallback((part: Part) => {
+    part?.measureInWindow((_x, partTop, _width, partHeight) => {
       view.current?.getNativeScrollRef()?.measureInWindow((_left, top, _across, height) => {
-        const hidden = fieldTop + fieldHeight + space.xl - (top + height);
-        if (hidden > 0) view.current?.scrollTo({ y: offset.current + hidden, animated: false });
+        const below = partTop + partHeight + space.xl - (top + height);
+        const distance = Math.max(below, Math.min(0, partTop - space.xl - top));
+        if (distance !== 0)
+          view.current?.scrollTo({ y: offset.current + distance, animated: false });
       });
     });
-  }
+  }, []);
+  const scrolling = useMemo(
+    (): Scrolling => ({ reveal, follow: (part) => void (followed.current = part), submitCount }),
+    [reveal, submitCount],
+  );
 
   return (
-    <FocusedFieldContext value={field}>
+    <ScrollingContext value={scrolling}>
       <ScrollView
         {...props}
         ref={view}
@@ -29,8 +48,8 @@ export function Scroller(props: ScrollViewProps): ReactNode {
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => void (offset.current = nativeEvent.contentOffset.y)}
-        onLayout={revealField}
+        onLayout={() => reveal(followed.current)}
       />
-    </FocusedFieldContext>
+    </ScrollingContext>
   );
 }

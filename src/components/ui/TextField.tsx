@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '@/theme/theme';
 import { size, space, typeScale } from '@/theme/tokens';
 import { Field, useFieldFrame, type FieldProps } from './Field';
-import { FocusedFieldContext } from './Scroller';
+import { ScrollingContext } from './Scroller';
 
 // No maxLength: it cuts Hangul in the middle of a syllable.
 export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'style'>, FieldProps {}
@@ -19,7 +19,7 @@ export function TextField({
   const { colors, scheme } = useTheme();
   const frame = useFieldFrame(Boolean(error));
   const self = useRef<TextInput>(null);
-  const focusedRef = use(FocusedFieldContext);
+  const scrolling = use(ScrollingContext);
   return (
     <Field {...{ label, help, error, counter, fill }}>
       <TextInput
@@ -28,8 +28,8 @@ export function TextField({
         keyboardAppearance={scheme}
         {...input}
         ref={self}
-        onFocus={() => void (focusedRef.current = self.current)}
-        onBlur={() => void (focusedRef.current === self.current && (focusedRef.current = null))}
+        onFocus={() => scrolling?.follow(self.current)}
+        onBlur={() => scrolling?.follow(null)}
         style={[frame, styles.input, input.multiline && styles.multiline, { color: colors.text }]}
       />
     </Field>
