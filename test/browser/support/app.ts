@@ -105,6 +105,24 @@ export class App {
   storedEvents = async () =>
     (await this.stored()).flatMap((value) => JSON.parse(value).events ?? []);
 
+  /** Stops the page's fake clock, so that only `runFor` moves it. */
+  async holdClock() {
+    await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 5000);
+  }
+
+  /** What a phone's largest text setting does to the text on screen. */
+  async doubleText() {
+    await this.page.locator('[dir="auto"]:not([aria-hidden])').evaluateAll((texts) => {
+      for (const text of texts) {
+        const { fontSize, lineHeight } = getComputedStyle(text);
+        Object.assign(text.style, {
+          fontSize: `calc(${fontSize} * 2)`,
+          lineHeight: `calc(${lineHeight} * 2)`,
+        });
+      }
+    });
+  }
+
   async setScreen(state: 'hidden' | 'visible') {
     await this.page.evaluate((value) => {
       Object.defineProperty(document, 'visibilityState', { value, configurable: true });
@@ -122,7 +140,11 @@ export const test = base.extend<{ app: App }>({
     const problems: string[] = [];
     await context.grantPermissions(['clipboard-read', 'clipboard-write']);
     page.on('pageerror', (error) => problems.push(error.message));
-    page.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
+    page.on('console', (message) => {
+      // Chromium asks for the icon at each change of address, also when offline.
+      if (message.type() === 'error' && !message.location().url.endsWith('/favicon.ico'))
+        problems.push(message.text());
+    });
     context.on('request', (request) => {
       const url = request.url();
       if (![baseURL, 'blob:', 'data:'].some((own) => url.startsWith(own))) problems.push(url);
