@@ -13,7 +13,8 @@ export { Crash as ErrorBoundary } from '@/components/shell/Crash';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
-export default function RootLayout(): ReactNode {
+/** Mounted only once settings have loaded, so its guard never sees the defaults. */
+function Routes(): ReactNode {
   const { t } = useWording();
   const { colors } = useTheme();
   const isAccepted = useSettings().disclaimerAcceptedAt !== null;
@@ -22,24 +23,27 @@ export default function RootLayout(): ReactNode {
   );
 
   return (
+    <Stack screenOptions={{ ...stackOptions(colors), headerLeft }}>
+      <Stack.Protected guard={isAccepted}>
+        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+        <Stack.Screen name="disputes/new" options={{ title: t('dispute.createTitle') }} />
+        <Stack.Screen name="disputes/[id]" options={{ title: t('dispute.editTitle') }} />
+        <Stack.Screen name="events/new" options={{ title: t('event.newTitle') }} />
+        <Stack.Screen name="events/[id]" options={{ title: t('event.title') }} />
+        <Stack.Screen name="steps" options={{ title: t('steps.title') }} />
+        <Stack.Screen name="help" options={{ title: t('help.title') }} />
+        <Stack.Screen name="index" options={{ headerShown: false }} />
+      </Stack.Protected>
+      <Stack.Screen name="notice" options={{ title: t('notice.title'), headerShown: isAccepted }} />
+    </Stack>
+  );
+}
+
+export default function RootLayout(): ReactNode {
+  return (
     <>
       <Startup>
-        <Stack screenOptions={{ ...stackOptions(colors), headerLeft }}>
-          <Stack.Protected guard={isAccepted}>
-            <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-            <Stack.Screen name="disputes/new" options={{ title: t('dispute.createTitle') }} />
-            <Stack.Screen name="disputes/[id]" options={{ title: t('dispute.editTitle') }} />
-            <Stack.Screen name="events/new" options={{ title: t('event.newTitle') }} />
-            <Stack.Screen name="events/[id]" options={{ title: t('event.title') }} />
-            <Stack.Screen name="steps" options={{ title: t('steps.title') }} />
-            <Stack.Screen name="help" options={{ title: t('help.title') }} />
-            <Stack.Screen name="index" options={{ headerShown: false }} />
-          </Stack.Protected>
-          <Stack.Screen
-            name="notice"
-            options={{ title: t('notice.title'), headerShown: isAccepted }}
-          />
-        </Stack>
+        <Routes />
       </Startup>
       <Toasts />
     </>

@@ -1,11 +1,10 @@
 import { useNavigation } from 'expo-router';
-import { CommonActions } from 'expo-router/react-navigation';
+import { CommonActions, useNavigationState } from 'expo-router/react-navigation';
 import { useEffect, type ReactNode } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { timestampNow } from '@/domain/localTime';
 import { useSaveSettings } from '@/hooks/mutations/useSettingsWrites';
-import { useSettings } from '@/hooks/queries/useSettings';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/theme/theme';
 import { size, space } from '@/theme/tokens';
@@ -19,9 +18,8 @@ export function FirstLaunch(): ReactNode {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const saveSettings = useSaveSettings();
-  const isAccepted = useSettings().disclaimerAcceptedAt !== null;
-
-  // The other routes exist only once the acceptance is stored.
+  // The navigator gains its other routes a moment after the acceptance is stored.
+  const isAccepted = useNavigationState(({ routeNames }) => routeNames.includes('(tabs)'));
   useEffect(() => {
     if (!isAccepted) return;
     navigation.dispatch(
