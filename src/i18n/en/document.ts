@@ -17,6 +17,7 @@ export const document = {
   nightValue: '{{events}} on {{nights}}',
   summary: {
     title: 'Summary',
+    nights: 'An evening and the morning after it count as one night',
     opening: 'I am writing to report inter-floor noise, which I have logged as follows.',
     request: 'Please look into this matter. I can provide the full dated log.',
   },

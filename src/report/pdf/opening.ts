@@ -54,7 +54,7 @@ function summary(report: Report, words: Wording): Block {
     ? markup`<div class="sentence">${text(words.sentence(pattern))}</div>`
     : NOTHING;
   return {
-    html: markup`${heading(words.t('document.summary.title'))}<div class="grid figures">${figures}</div>${sentence}`,
+    html: markup`${heading(words.t('document.summary.title'), words.t('document.summary.nights'))}<div class="grid figures">${figures}</div>${sentence}`,
     height: 184,
   };
 }
