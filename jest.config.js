@@ -11,7 +11,8 @@ const transformIgnorePatterns = [`/node_modules/(?!${untranspiled.join('|')})`];
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/test/{device,screens}/**/*.test.{ts,tsx}'],
+  testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
   transformIgnorePatterns,
 });
 
