@@ -11,8 +11,6 @@ import { useTheme } from '@/theme/theme';
 
 export { Crash as ErrorBoundary } from '@/components/shell/Crash';
 
-export const unstable_settings = { anchor: '(tabs)' };
-
 /** Mounted only once settings have loaded, so its guard never sees the defaults. */
 function Routes(): ReactNode {
   const { t } = useWording();

@@ -133,3 +133,9 @@ test.describe('on a small phone', () => {
     await expect(app.text(/^The duration must be/)).toBeInViewport();
   });
 });
+
+test('a launch mounts one set of tabs', async ({ app, page }) => {
+  await page.goto('/?sample=0');
+  await expect(app.button('Start measuring')).toBeEnabled();
+  await expect(page.getByLabel('Start measuring')).toHaveCount(1);
+});
