@@ -1,9 +1,8 @@
 import '@expo/metro-runtime';
-import { registerRootComponent } from 'expo';
-import { enableScreens } from 'react-native-screens';
 import { createPcmMeter } from '@/device/pcm/pcmMeter';
 import { Root } from '@/Root';
 import type { Services } from '@/services/services';
+import { registerRootComponent } from 'expo';
 import { BrowserDateInput } from './browser/BrowserDateInput';
 import { files } from './browser/files';
 import { microphone } from './browser/microphone';
@@ -16,8 +15,6 @@ import { setStage } from './stage';
 
 const options = readOptions();
 setStage();
-// As on a phone, a tab that is not shown takes no focus.
-enableScreens();
 
 void openRepository(options.sample).then((repository) => {
   const services: Services = {

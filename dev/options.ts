@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { SampleOptions } from './sample/records';
+import { MEMO_MIXES, type SampleOptions } from './sample/records';
 
 const REMEMBERED = 'preview-options';
 
@@ -7,7 +7,7 @@ const optionsSchema = z.object({
   meter: z.enum(['scripted', 'microphone', 'denied']).default('scripted'),
   sample: z.coerce.number().int().min(0).max(200_000).optional(),
   seed: z.coerce.number().int().optional(),
-  memos: z.enum(['none', 'typical', 'full']).optional(),
+  memos: z.enum(MEMO_MIXES).optional(),
 });
 
 interface PreviewOptions {

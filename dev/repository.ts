@@ -1,7 +1,7 @@
-import { createStore, del, get, keys, set } from 'idb-keyval';
 import { timestampNow } from '@/domain/localTime';
 import { createKeyValueRepository } from '@/storage/keyValue/keyValueRepository';
 import type { Repository } from '@/storage/repository';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 import { sampleRecords, type SampleOptions } from './sample/records';
 
 /** Outside the app's keys, so that a sample stays empty after Delete all. */

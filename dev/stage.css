@@ -3,7 +3,8 @@ body {
   word-break: keep-all;
 }
 /* As on a phone, a covered screen keeps its layout. A list of rows 0 high would mount them all. */
-#root [style*='display: none'] {
+[style*='z-index: -1'] > [aria-hidden='true'],
+[aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
 }

@@ -1,4 +1,3 @@
-import { i18n } from '@/i18n/i18n';
 import { element } from './browser/element';
 import './stage.css';
 
@@ -17,5 +16,5 @@ export function setStage(): void {
     ...Object.entries(LINKS).map(([textContent, href]) => element('a', { textContent, href })),
   );
   document.body.append(menu);
-  i18n.on('languageChanged', (language) => (document.documentElement.lang = language));
+  document.documentElement.lang = navigator.language;
 }

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import type { DateInputProps } from '@/device/datePicking';
+import type { ReactNode } from 'react';
 
 /** The browser's picker, unseen over the app's own face for the value. */
 export function BrowserDateInput({

@@ -3,10 +3,13 @@ import type { Sharing } from '@/device/system';
 import { element } from './element';
 import { temporaryUri } from './files';
 
+const AS_PAPER = `<style media="screen">html{background:#ddd}
+.page{width:794px;height:1123px;margin:12px auto;background:#fff}</style>`;
+
 /** A page can't make a PDF by itself, so the file is the HTML that a phone would print. */
 export const printer: Printer = {
   toPdf: async (html, name) => ({
-    uri: temporaryUri([html], 'text/html'),
+    uri: temporaryUri([html, AS_PAPER], 'text/html'),
     name,
     mimeType: 'application/pdf',
   }),

@@ -1,19 +1,21 @@
-import { v4 as uuid } from 'uuid';
 import type { Dispute } from '@/domain/dispute';
 import { compareEvents, MEMO_LIMIT, NOISE_TYPES, type NoiseEvent } from '@/domain/event';
 import { noonOf, shiftDate, toDateKey, toTimestamp, weekdayOf } from '@/domain/localTime';
 import { toTenth } from '@/domain/loudness';
 import type { Language } from '@/domain/settings';
 import type { Step } from '@/domain/step';
+import { v4 as uuid } from 'uuid';
 import { SAMPLE_TEXT } from './memos';
 import { seededRandom, type Random } from './random';
+
+/** `typical` gives about a third of events a short memo; `full` gives each 500 characters. */
+export const MEMO_MIXES = ['none', 'typical', 'full'] as const;
 
 export interface SampleOptions {
   count: number;
   seed?: number;
   language?: Language;
-  /** `typical` gives about a third of events a short memo; `full` gives each 500 characters. */
-  memos?: 'none' | 'typical' | 'full';
+  memos?: (typeof MEMO_MIXES)[number];
   now?: number;
 }
 
