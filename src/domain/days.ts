@@ -1,5 +1,6 @@
 import type { NoiseEvent } from './event';
 import { dateOf, type DateKey } from './localTime';
+import { firstIndex } from './log';
 
 export interface Day {
   date: DateKey;
@@ -19,15 +20,18 @@ export const emptyDay = (date: DateKey): Day => ({
 /** Groups an ordered log by the date each event started on. */
 export function groupByDay(events: readonly NoiseEvent[]): Day[] {
   const days: Day[] = [];
-  let day: Day | undefined;
-  for (const event of events) {
-    if (!day || !event.startedAt.startsWith(day.date)) {
-      day = emptyDay(dateOf(event.startedAt));
-      days.push(day);
+  for (let start = 0; start < events.length;) {
+    const date = dateOf(events[start].startedAt);
+    const end = firstIndex(events, ({ startedAt }) => !startedAt.startsWith(date), start);
+    let totalSec = 0;
+    let maxPeakDb: number | null = null;
+    for (let index = start; index < end; index++) {
+      const { durationSec, peakDb } = events[index];
+      totalSec += durationSec;
+      if (peakDb !== null && peakDb > (maxPeakDb ?? -1)) maxPeakDb = peakDb;
     }
-    day.events.push(event);
-    day.totalSec += event.durationSec;
-    if (event.peakDb !== null && event.peakDb > (day.maxPeakDb ?? -1)) day.maxPeakDb = event.peakDb;
+    days.push({ date, events: events.slice(start, end), totalSec, maxPeakDb });
+    start = end;
   }
   return days;
 }

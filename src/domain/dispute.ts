@@ -13,7 +13,6 @@ export const disputeFieldsSchema = z.object({
   startDate: dateKeySchema,
   status: z.enum(DISPUTE_STATUSES),
 });
-export type DisputeFields = z.infer<typeof disputeFieldsSchema>;
 
 export const disputeSchema = recordSchema.extend(disputeFieldsSchema.shape);
 export type Dispute = z.infer<typeof disputeSchema>;

@@ -1,7 +1,8 @@
 import type { Day } from './days';
 import { NOISE_TYPES, type NoiseType } from './event';
 import { hourOf, weekdayOf } from './localTime';
-import { isNightHour, patternOf, type Pattern } from './pattern';
+import { MAX_DB } from './loudness';
+import { isNightHour, patternOf, sumOf, type Pattern } from './pattern';
 import { lengthInDays, type Period } from './period';
 
 const SATURDAY = 5;
@@ -31,69 +32,68 @@ export interface Figures {
   pattern: Pattern | null;
 }
 
-function medianOf(levels: readonly number[]): number | null {
-  if (levels.length === 0) return null;
-  const sorted = new Float64Array(levels).sort();
-  // Whole tenths keep a mean such as 60.15 from rounding down.
-  const tenths = (index: number): number => Math.round(sorted[index] * 10);
-  return Math.round((tenths((sorted.length - 1) >> 1) + tenths(sorted.length >> 1)) / 2) / 10;
+const zeros = (length: number): number[] => new Array<number>(length).fill(0);
+
+/** From how often each tenth of a dB occurs, which needs no sort and rounds 60.15 up. */
+function medianOf(byTenth: readonly number[]): number | null {
+  const total = sumOf(byTenth);
+  if (total === 0) return null;
+  const atRank = (rank: number): number => byTenth.findIndex((count) => (rank -= count) < 0);
+  return Math.round((atRank((total - 1) >> 1) + atRank(total >> 1)) / 2) / 10;
 }
 
-function rankTypes(counts: ReadonlyMap<NoiseType | null, number>): TypeCount[] {
-  const counted = (type: NoiseType | null): TypeCount => ({ type, count: counts.get(type) ?? 0 });
+type TypeTally = Partial<Record<NoiseType | 'none', number>>;
+
+function rankTypes(counts: TypeTally): TypeCount[] {
+  const counted = (type: NoiseType | null): TypeCount => ({
+    type,
+    count: counts[type ?? 'none'] ?? 0,
+  });
   return [...NOISE_TYPES.map(counted).sort((a, b) => b.count - a.count), counted(null)].filter(
     ({ count }) => count > 0,
   );
 }
 
 export function figuresOf(days: readonly Day[], period: Period): Figures {
-  const byHour = new Array<number>(24).fill(0);
-  const byWeekdayHour = Array.from({ length: 7 }, () => [...byHour]);
-  const types = new Map<NoiseType | null, number>();
+  const byWeekdayHour = Array.from({ length: 7 }, () => zeros(24));
+  const peaksByTenth = zeros(MAX_DB * 10 + 1);
+  const types: TypeTally = {};
   const nightsAffected = new Set<number>();
   const nightsWoken = new Set<number>();
-  const peaks: number[] = [];
-  let count = 0;
-  let weekendCount = 0;
-  let nightCount = 0;
-  let totalSec = 0;
+  let lastNight = NaN;
 
-  for (const day of days) {
-    const weekday = weekdayOf(day.date);
-    const dayNumber = Date.parse(day.date) / DAY_MS;
-    count += day.events.length;
-    totalSec += day.totalSec;
-    if (weekday >= SATURDAY) weekendCount += day.events.length;
-
-    for (const event of day.events) {
-      const hour = hourOf(event.startedAt);
+  for (const { date, events } of days) {
+    const hours = byWeekdayHour[weekdayOf(date)];
+    const dayNumber = Date.parse(date) / DAY_MS;
+    // Indexed, since an iterator costs as much as the rest of this loop without a JIT.
+    for (let index = 0; index < events.length; index++) {
+      const { startedAt, type, peakDb, wokeMe } = events[index];
+      const hour = hourOf(startedAt);
       // A night runs from noon to noon, so 23:00 and the 02:00 after it are one night.
       const night = hour < 12 ? dayNumber - 1 : dayNumber;
-      byHour[hour]++;
-      byWeekdayHour[weekday][hour]++;
-      types.set(event.type, (types.get(event.type) ?? 0) + 1);
-      if (event.peakDb !== null) peaks.push(event.peakDb);
-      if (event.wokeMe) nightsWoken.add(night);
-      if (isNightHour(hour)) {
-        nightCount++;
-        nightsAffected.add(night);
-      }
+      const kind = type ?? 'none';
+      hours[hour]++;
+      types[kind] = (types[kind] ?? 0) + 1;
+      if (peakDb !== null) peaksByTenth[Math.round(peakDb * 10)]++;
+      if (wokeMe) nightsWoken.add(night);
+      if (night !== lastNight && isNightHour(hour)) nightsAffected.add((lastNight = night));
     }
   }
 
+  const byHour = zeros(24).map((_, hour) => sumOf(byWeekdayHour.map((hours) => hours[hour])));
   return {
-    count,
+    count: sumOf(byHour),
     daysWithRecords: days.length,
     daysInPeriod: lengthInDays(period),
-    totalSec,
-    medianPeakDb: medianOf(peaks),
+    totalSec: sumOf(days.map(({ totalSec }) => totalSec)),
+    medianPeakDb: medianOf(peaksByTenth),
     byHour,
     byWeekdayHour,
     byType: rankTypes(types),
-    nightCount,
+    nightCount: sumOf(byHour.filter((_, hour) => isNightHour(hour))),
     nightsAffected: nightsAffected.size,
     nightsWoken: nightsWoken.size,
-    pattern: patternOf(byHour, weekendCount),
+    pattern: patternOf(byHour, sumOf(byWeekdayHour.slice(SATURDAY).flat())),
   };
 }
 

@@ -15,9 +15,12 @@ export const timestampSchema = z.union(
   { error: 'notTimestamp' },
 );
 
+const ZERO = '0'.charCodeAt(0);
+
 // These slice the text, so a record keeps the clock it was logged with wherever the phone is now.
 export const dateOf = (at: Timestamp): DateKey => at.slice(0, 10);
-export const hourOf = (at: Timestamp): number => Number(at.slice(11, 13));
+export const hourOf = (at: Timestamp): number =>
+  (at.charCodeAt(11) - ZERO) * 10 + at.charCodeAt(12) - ZERO;
 /** `HH:mm` */
 export const clockOf = (at: Timestamp): string => at.slice(11, 16);
 /** `HH:mm:ss` */

@@ -15,8 +15,11 @@ export interface Pattern {
 export const isInWindow = ({ startHour }: Pattern, hour: number): boolean =>
   hour === startHour || hour === (startHour + 1) % 24;
 
+export const sumOf = (counts: readonly number[]): number =>
+  counts.reduce((sum, count) => sum + count, 0);
+
 export function patternOf(byHour: readonly number[], weekendCount: number): Pattern | null {
-  const total = byHour.reduce((sum, count) => sum + count, 0);
+  const total = sumOf(byHour);
   if (total < MIN_PATTERN_EVENTS) return null;
 
   const windows = byHour.map((count, hour) => count + byHour[(hour + 1) % 24]);

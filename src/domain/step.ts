@@ -14,7 +14,6 @@ export const stepFieldsSchema = z.object({
   kind: z.enum(STEP_KINDS),
   note: optionalText(STEP_NOTE_LIMIT),
 });
-export type StepFields = z.infer<typeof stepFieldsSchema>;
 
 export const stepFormSchema = stepFieldsSchema.refine(({ date }) => date <= toDateKey(Date.now()), {
   path: ['date'],
