@@ -1,13 +1,13 @@
 import type { Files, LocalFile } from '@/device/files';
 import { writeFile } from '@/device/writeFile';
 import type { NoiseEvent } from '@/domain/event';
+import { Fault } from '@/domain/fault';
 import { dateOf, timestampNow, type Timestamp } from '@/domain/localTime';
 import type { Step } from '@/domain/step';
 import { inBatches, pacer, stageOf, type Job } from '@/lib/job';
 import { byteLength } from '@/lib/json';
 import type { Repository } from '@/storage/repository';
 import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_BYTES, portableSettingsSchema } from './format';
-import { Fault } from '@/domain/fault';
 
 export interface WrittenBackup {
   file: LocalFile;

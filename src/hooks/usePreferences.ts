@@ -1,20 +1,18 @@
 import { useLocales } from 'expo-localization';
-import { useLayoutEffect } from 'react';
 import { useColorScheme } from 'react-native';
-import { LANGUAGES } from '@/domain/settings';
-import { i18n } from '@/i18n/i18n';
+import { LANGUAGES, type Language } from '@/domain/settings';
 import { themes, type Theme } from '@/theme/theme';
 import { useSettings } from './queries/useSettings';
 
-/** Puts the chosen language into effect and gives the chosen theme. Both default to the phone's. */
-export function usePreferences(): Theme {
+/** The chosen language and theme. Both default to the phone's. */
+export function usePreferences(): { language: Language; theme: Theme } {
   const { language, appearance } = useSettings();
   const phoneScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [phoneLanguage = 'en'] = useLocales().flatMap(({ languageCode }) =>
     LANGUAGES.filter((known) => known === languageCode),
   );
-  const chosen = language === 'system' ? phoneLanguage : language;
-
-  useLayoutEffect(() => void i18n.changeLanguage(chosen), [chosen]);
-  return themes[appearance === 'system' ? phoneScheme : appearance];
+  return {
+    language: language === 'system' ? phoneLanguage : language,
+    theme: themes[appearance === 'system' ? phoneScheme : appearance],
+  };
 }

@@ -12,11 +12,11 @@ export interface Mark {
 }
 
 /** The marks that the screens, the PDF and the CSV all show. */
-export function marksOf(event: NoiseEvent, { t, dateTime, duration }: Wording): Mark[] {
+export function marksOf(event: NoiseEvent, { t, terms, dateTime, duration }: Wording): Mark[] {
   const { source, original, dbOffset } = event;
   const marks: Mark[] = [];
   const add = (kind: MarkKind, detail?: string): void => {
-    marks.push({ kind, label: t(`terms.mark.${kind}`), detail });
+    marks.push({ kind, label: terms.mark[kind], detail });
   };
 
   if (source === 'manual')

@@ -7,15 +7,18 @@ import { clockOf, dateOf, noonOf, type DateKey, type Timestamp } from '@/domain/
 import type { Pattern } from '@/domain/pattern';
 import type { Period } from '@/domain/period';
 import type { Language } from '@/domain/settings';
-import type { terms } from './en';
+import type { Translation } from './catalogue';
+import type * as en from './en';
 import { i18n } from './i18n';
 
-type DateStyle = keyof typeof terms.dateFormat;
+type DateStyle = keyof typeof en.terms.dateFormat;
 
 /** Dates, lengths and figures in one language. The report's may differ from the app's. */
 export interface Wording {
   language: Language;
   t: TFunction;
+  /** Read once: a report words thousands of rows, and each lookup is slow without a JIT. */
+  terms: Translation<typeof en.terms>;
   /** Short names, Monday first. */
   weekdays: readonly string[];
   number(value: number): string;
@@ -43,15 +46,17 @@ export const hourLabel = (hour: number): string => `${twoDigits(hour > 24 ? hour
 function createWording(language: Language): Wording {
   const t = i18n.getFixedT(language);
   const locale = language === 'ko' ? ko : enUS;
-  // Read once: a report words thousands of rows, and each lookup is slow without a JIT.
-  const { unit, dateFormat, type } = t('terms', { returnObjects: true });
+  const terms = t('terms', { returnObjects: true });
+  const { unit, dateFormat, type } = terms;
   const numbers = new Intl.NumberFormat(language);
+  const dates: Record<string, string> = {};
   const date = (key: DateKey, style: DateStyle = 'full'): string =>
-    format(noonOf(key), dateFormat[style], { locale });
+    (dates[style + key] ??= format(noonOf(key), dateFormat[style], { locale }));
 
   return {
     language,
     t,
+    terms,
     weekdays: ([1, 2, 3, 4, 5, 6, 0] as const).map((day) =>
       locale.localize.day(day, { width: 'abbreviated' }),
     ),

@@ -48,7 +48,8 @@ export function buildReport(request: ReportRequest): Report {
   const { dispute, events, steps, includeSteps, excludedEventIds, ...options } = request;
   const { period } = options;
   const inPeriod = eventsIn(events, period);
-  const included = inPeriod.filter(({ id }) => !excludedEventIds.has(id));
+  const included =
+    excludedEventIds.size === 0 ? inPeriod : inPeriod.filter(({ id }) => !excludedEventIds.has(id));
   const days = groupByDay(included);
   return {
     ...options,

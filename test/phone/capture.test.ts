@@ -32,6 +32,16 @@ test('a measurement shows its level, keeps the screen awake, and leaves no file'
   expect([...filesIn(Paths.cache), ...filesIn(Paths.document)]).toEqual([]);
 });
 
+test('a sample redraws only the live level', async () => {
+  await start();
+  await hear(-40, 1200);
+  const texts = () => screen.getAllByText(/./);
+  const before = new Set(texts().map(({ props }) => props));
+  await hear(-20, 300);
+  const redrawn = texts().filter(({ props }) => !before.has(props));
+  expect(redrawn.map(({ children }) => children[0])).toEqual(['≈80.0', ' dB (reference)']);
+});
+
 test('the person’s own taps, at either end or between, are not the peak', async () => {
   await start();
   await hear(-10, 200);

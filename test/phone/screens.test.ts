@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { manyEvents } from '../support/builders';
 import { memoryRepository } from '../support/memoryRepository';
 import { storeWith } from '../support/phoneStore';
-import { filesIn, hear, launch, SET_UP, settle, tap } from './support/app';
+import { filesIn, hear, launch, SET_UP, settle, tap, wait } from './support/app';
 import { expoModules, isMicrophoneOn, phone, setAppState } from './support/natives';
 
 const see = (text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
@@ -176,6 +176,8 @@ describe('on a store with faults', () => {
     see('Today: 1');
     for (const tab of ['Timeline', 'Report']) {
       await tap(tab);
+      await wait(500);
+      await settle();
       see(`${lost} records can’t be read and are left out.`);
     }
   });

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { clockOf } from '@/domain/localTime';
-import { useCapture } from '@/hooks/capture/useCapture';
 import { useDraftSaving } from '@/hooks/capture/useDraftSaving';
+import { useKeepMeasuring } from '@/hooks/capture/useKeepMeasuring';
 import { useWording } from '@/hooks/useWording';
 import { closeDraft, outcomeOf, putDraft, useOpenDraft, type Draft } from '@/stores/drafts.store';
 import { DiscardDialog } from '../common/Confirm';
@@ -16,7 +16,7 @@ import { Sheet } from '../ui/Overlay';
 function DraftSheet({ draft }: { draft: Draft }): ReactNode {
   const words = useWording();
   const { t } = words;
-  const { start } = useCapture();
+  const keepMeasuring = useKeepMeasuring();
   const { save, putDown, isSaving } = useDraftSaving();
   const [isAsking, setAsking] = useState(false);
   const { event, changes, isStored, error } = draft;
@@ -24,10 +24,6 @@ function DraftSheet({ draft }: { draft: Draft }): ReactNode {
 
   const discard = (): void => closeDraft(event.id);
   const leave = (): void => (!isStored || changes.memo?.trim() ? setAsking(true) : discard());
-  const keepMeasuring = (): void => {
-    putDown();
-    start();
-  };
 
   return (
     <Sheet

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCapture } from '@/hooks/capture/useCapture';
-import { useDraftSaving } from '@/hooks/capture/useDraftSaving';
+import { useKeepMeasuring } from '@/hooks/capture/useKeepMeasuring';
 import { usePutDown } from '@/hooks/capture/usePutDown';
 import { useShortcuts } from '@/hooks/capture/useShortcuts';
 import { useWording } from '@/hooks/useWording';
@@ -40,12 +40,16 @@ function Strip({ tone, icon, action, children }: StripProps): ReactNode {
  * Capturing, as the other tabs see it. It is mounted for as long as the tabs are, so it also
  * keeps the listeners that must work on any of them.
  */
-export function CaptureStrip({ isOnRecord }: { isOnRecord: boolean }): ReactNode {
+export const CaptureStrip = memo(function CaptureStrip({
+  isOnRecord,
+}: {
+  isOnRecord: boolean;
+}): ReactNode {
   usePutDown();
   useShortcuts();
   const { t } = useWording();
-  const { start, stop } = useCapture();
-  const { putDown } = useDraftSaving();
+  const { stop } = useCapture();
+  const keepMeasuring = useKeepMeasuring();
   const isMeasuring = useIsMeasuring();
   const draft = useOpenDraft();
 
@@ -64,10 +68,6 @@ export function CaptureStrip({ isOnRecord }: { isOnRecord: boolean }): ReactNode
   if (!draft) return null;
 
   const outcome = outcomeOf(draft);
-  const keepMeasuring = (): void => {
-    putDown();
-    start();
-  };
   const actions = {
     saved: { title: t('record.addDetails'), onPress: showRecord },
     limit: { title: t('sheet.keepMeasuring'), onPress: keepMeasuring },
@@ -82,6 +82,6 @@ export function CaptureStrip({ isOnRecord }: { isOnRecord: boolean }): ReactNode
       {t(`sheet.${outcome}`)}
     </Strip>
   );
-}
+});
 
 const styles = StyleSheet.create({ strip: { paddingLeft: space.lg, paddingRight: space.sm } });

@@ -1,4 +1,11 @@
-import { memo, useDeferredValue, type ComponentType, type ReactNode } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
 import type { Dispute } from '@/domain/dispute';
 import type { LogSpan } from '@/hooks/queries/queryClient';
 import { useActiveDispute } from '@/hooks/queries/useDisputes';
@@ -6,6 +13,9 @@ import { useDisputeRecords, type DisputeRecords } from '@/hooks/queries/useLog';
 import { DisputeNeeded } from '../disputes/DisputeNeeded';
 import { Waiting } from './Placard';
 import { ReadFailure } from './ReadFailure';
+
+/** The rest of a long log is read only after the view has had time to draw. */
+const FIRST_DRAW_MS = 200;
 
 export interface RecordsProps {
   records: DisputeRecords;
@@ -25,9 +35,17 @@ const Shown = memo(function Shown({
 });
 
 function Loader({ dispute, firstSpan, view }: WithRecordsProps & { dispute: Dispute }): ReactNode {
-  const { records, error } = useDisputeRecords(dispute, firstSpan);
+  const [wantsWhole, setWantsWhole] = useState(false);
+  const { records, error } = useDisputeRecords(dispute, firstSpan, wantsWhole);
   // A tab switch or a saved noise shows at once, ahead of the work that a long log brings.
   const settled = useDeferredValue(records ?? null, null);
+  const isShown = settled !== null;
+  useEffect(() => {
+    if (!isShown) return undefined;
+    const timer = setTimeout(() => setWantsWhole(true), FIRST_DRAW_MS);
+    return () => clearTimeout(timer);
+  }, [isShown]);
+
   if (error) return <ReadFailure error={error} />;
   return settled ? <Shown view={view} records={settled} /> : <Waiting />;
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { DURATION_UNITS, type EventFields, type TypedEvent } from '@/domain/editing';
 import { MAX_MANUAL_SEC } from '@/domain/event';
 import type { DateKey } from '@/domain/localTime';
@@ -10,7 +11,6 @@ import { DateField } from '../common/DateField';
 import { Field } from '../ui/Field';
 import { Column, Row } from '../ui/Layout';
 import { TextField } from '../ui/TextField';
-import { StyleSheet } from 'react-native';
 
 interface TimingFieldsProps {
   control: Control<TypedEvent, unknown, EventFields>;

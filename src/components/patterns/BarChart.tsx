@@ -16,11 +16,13 @@ export function BarChart({ bars, axis }: BarChartProps): ReactNode {
   const { colors } = useTheme();
   const [picked, setPicked] = useState(-1);
   const most = Math.max(1, ...bars.map(({ count }) => count));
-  const texts = bars.map(({ name, count }) => `${name}: ${t('terms.events', { count })}`);
+  const chosen = bars[picked];
 
   return (
     <>
-      <PickedValue text={texts[picked]} />
+      <PickedValue
+        text={chosen && `${chosen.name}: ${t('terms.events', { count: chosen.count })}`}
+      />
       <Row top gap="xs">
         <View aria-hidden style={styles.scale}>
           <AxisLabel>{number(most)}</AxisLabel>
@@ -28,7 +30,7 @@ export function BarChart({ bars, axis }: BarChartProps): ReactNode {
         </View>
         <Column fill gap="xs">
           <Plot
-            description={texts.join(', ')}
+            description={bars.map(({ name, count }) => `${name}: ${count}`).join(', ')}
             columns={bars.length}
             onPick={(column) => setPicked(column)}
           >

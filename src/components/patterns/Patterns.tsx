@@ -1,9 +1,10 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { groupByDay } from '@/domain/days';
+import type { NoiseEvent } from '@/domain/event';
 import { figuresOf } from '@/domain/figures';
 import { eventsIn } from '@/domain/log';
 import { MIN_PATTERN_EVENTS } from '@/domain/pattern';
-import { DEFAULT_PERIOD } from '@/domain/period';
+import { DEFAULT_PERIOD, type Period, type PeriodChoice } from '@/domain/period';
 import { weeklyTrend } from '@/domain/trend';
 import { usePeriod } from '@/hooks/usePeriod';
 import { useWording } from '@/hooks/useWording';
@@ -16,39 +17,52 @@ import { Charts } from './Charts';
 import { Overview } from './Overview';
 import { PeriodPicker } from './PeriodPicker';
 
-export function Patterns({ records }: RecordsProps): ReactNode {
+interface FindingsProps {
+  events: readonly NoiseEvent[];
+  period: Period;
+  onChoose: (choice: PeriodChoice) => void;
+}
+
+const Findings = memo(function Findings({ events, period, onChoose }: FindingsProps): ReactNode {
   const { t } = useWording();
+  const days = groupByDay(eventsIn(events, period));
+  const figures = figuresOf(days, period);
+  if (figures.pattern) {
+    return (
+      <>
+        <Overview figures={figures} />
+        <Charts figures={figures} weeks={weeklyTrend(days, period)} />
+      </>
+    );
+  }
+  return (
+    <Placard
+      icon="bar-chart-outline"
+      title={t('patterns.tooFew')}
+      help={t('patterns.tooFewHelp', { needed: MIN_PATTERN_EVENTS, found: figures.count })}
+      action={
+        events.length >= MIN_PATTERN_EVENTS
+          ? { title: t('patterns.showAll'), onPress: () => onChoose({ kind: 'all' }) }
+          : { title: t('timeline.toRecord'), onPress: showRecord }
+      }
+    />
+  );
+});
+
+export function Patterns({ records }: RecordsProps): ReactNode {
   const { log, steps } = records;
   const [choice, setChoice] = useState(DEFAULT_PERIOD);
   const { period, isLoaded } = usePeriod(choice, records);
-  const { figures, weeks } = useMemo(() => {
-    const days = groupByDay(eventsIn(log.events, period));
-    return { figures: figuresOf(days, period), weeks: weeklyTrend(days, period) };
-  }, [log.events, period]);
-
-  const wayOut =
-    log.events.length >= MIN_PATTERN_EVENTS
-      ? { title: t('patterns.showAll'), onPress: () => setChoice({ kind: 'all' }) }
-      : { title: t('timeline.toRecord'), onPress: showRecord };
-
+  // The chip shows at once; the charts follow.
+  const settled = useDeferredValue(isLoaded ? period : undefined);
   return (
     <Page inTab>
       <PeriodPicker choice={choice} period={period} steps={steps} onChange={setChoice} />
       <Unreadable count={log.unreadable} />
-      {!isLoaded && <Waiting />}
-      {isLoaded && figures.pattern && (
-        <>
-          <Overview figures={figures} />
-          <Charts figures={figures} weeks={weeks} />
-        </>
-      )}
-      {isLoaded && !figures.pattern && (
-        <Placard
-          icon="bar-chart-outline"
-          title={t('patterns.tooFew')}
-          help={t('patterns.tooFewHelp', { needed: MIN_PATTERN_EVENTS, found: figures.count })}
-          action={wayOut}
-        />
+      {settled ? (
+        <Findings events={log.events} period={settled} onChoose={setChoice} />
+      ) : (
+        <Waiting />
       )}
     </Page>
   );

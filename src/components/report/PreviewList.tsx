@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { emptyDay, groupByDay } from '@/domain/days';
 import type { NoiseEvent } from '@/domain/event';
@@ -10,12 +10,18 @@ import { DayHeading } from '../timeline/DayHeading';
 import { EventRow } from '../timeline/EventRow';
 import { LogList } from '../timeline/LogList';
 
-function PreviewRow({ event, hideMemo }: { event: NoiseEvent; hideMemo: boolean }): ReactNode {
+const PreviewRow = memo(function PreviewRow({
+  event,
+  hideMemo,
+}: {
+  event: NoiseEvent;
+  hideMemo: boolean;
+}): ReactNode {
   const isExcluded = useReportStore(({ excludedEventIds }) => excludedEventIds.has(event.id));
   return (
     <EventRow event={event} checked={!isExcluded} hideMemo={hideMemo} onPress={toggleExcluded} />
   );
-}
+});
 
 interface PreviewListProps {
   /** All of the period's events, ticked or not. */

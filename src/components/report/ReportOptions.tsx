@@ -1,21 +1,22 @@
 import type { ReactNode } from 'react';
 import { LANGUAGES, REPORTER_LIMIT } from '@/domain/settings';
 import { textLength } from '@/domain/text';
+import type { ReportSetup } from '@/hooks/export/useReport';
 import { useSaveSettings } from '@/hooks/mutations/useSettingsWrites';
 import { useWording } from '@/hooks/useWording';
-import { REPORT_LAYOUTS, type ReportRequest } from '@/report/model';
+import { REPORT_LAYOUTS } from '@/report/model';
 import { changeReportDraft, useReportStore } from '@/stores/report.store';
 import { CountedField } from '../common/CountedField';
 import { Choice } from '../ui/Choice';
 import { Fold } from '../ui/Fold';
 import { Toggle } from '../ui/Toggle';
 
-export function ReportOptions({ request }: { request: ReportRequest }): ReactNode {
+export function ReportOptions({ setup }: { setup: ReportSetup }): ReactNode {
   const words = useWording();
   const { t } = words;
   const { mutate: saveSettings } = useSaveSettings();
   const typedLabel = useReportStore((state) => state.typedLabel);
-  const { layout, language, includeMemos } = request;
+  const { layout, language, includeMemos } = setup;
   const chosen = [
     t(`report.layouts.${layout}`),
     t(`settings.languages.${language}`),
@@ -34,11 +35,11 @@ export function ReportOptions({ request }: { request: ReportRequest }): ReactNod
         value={includeMemos}
         onChange={(includeMemosDefault) => saveSettings({ includeMemosDefault })}
       />
-      {request.steps.length > 0 && (
+      {setup.steps.length > 0 && (
         <Toggle
           label={t('report.steps')}
           help={t('report.stepsHelp')}
-          value={request.includeSteps}
+          value={setup.includeSteps}
           onChange={(includeSteps) => changeReportDraft({ includeSteps })}
         />
       )}
@@ -46,7 +47,7 @@ export function ReportOptions({ request }: { request: ReportRequest }): ReactNod
         label={t('report.reporter')}
         placeholder={t('report.reporterHint')}
         limit={REPORTER_LIMIT}
-        value={typedLabel ?? request.reporterLabel}
+        value={typedLabel ?? setup.reporterLabel}
         onChangeText={typeLabel}
       />
       <Choice

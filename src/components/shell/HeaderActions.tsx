@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWording } from '@/hooks/useWording';
 import { size } from '@/theme/tokens';
 import { Icon } from '../ui/Icon';
@@ -8,7 +8,11 @@ import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-export function HeaderActions({ withSteps }: { withSteps: boolean }): ReactNode {
+export const HeaderActions = memo(function HeaderActions({
+  withSteps,
+}: {
+  withSteps: boolean;
+}): ReactNode {
   const { t } = useWording();
   return (
     <Row>
@@ -30,4 +34,4 @@ export function HeaderActions({ withSteps }: { withSteps: boolean }): ReactNode 
       />
     </Row>
   );
-}
+});

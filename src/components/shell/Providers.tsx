@@ -1,8 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { createQueryClient } from '@/hooks/queries/queryClient';
-import { i18n } from '@/i18n/i18n';
 import { ServicesContext, type Services } from '@/services/services';
 import { Surroundings } from './Surroundings';
 
@@ -16,9 +14,7 @@ export function Providers({ services, children }: ProvidersProps): ReactNode {
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <I18nextProvider i18n={i18n}>
-          <Surroundings>{children}</Surroundings>
-        </I18nextProvider>
+        <Surroundings>{children}</Surroundings>
       </QueryClientProvider>
     </ServicesContext>
   );

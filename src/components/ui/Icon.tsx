@@ -1,6 +1,6 @@
 // The package's index would bundle every icon font.
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 import { size as sizes } from '@/theme/tokens';
@@ -14,6 +14,10 @@ interface IconProps {
 }
 
 /** Decoration: the text or control beside it carries the meaning. */
-export function Icon({ name, color = 'secondary', size = sizes.icon }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  color = 'secondary',
+  size = sizes.icon,
+}: IconProps): ReactNode {
   return <Ionicons aria-hidden name={name} size={size} color={useTheme().colors[color]} />;
-}
+});

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Switch } from 'react-native';
 import { useTheme } from '@/theme/theme';
 import { size } from '@/theme/tokens';
-import { Caption } from './ListItem';
 import { Row } from './Layout';
+import { Caption } from './ListItem';
 
 interface ToggleProps {
   label: string;

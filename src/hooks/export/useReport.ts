@@ -1,8 +1,8 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
+import type { NoiseEvent } from '@/domain/event';
+import { eventsIn } from '@/domain/log';
 import { settingsSchema } from '@/domain/settings';
-import { bestEffort } from '@/lib/bestEffort';
 import { buildReport, type Report, type ReportRequest } from '@/report/model';
-import { layOut, pageCount } from '@/report/pdf/document';
 import { useReportStore } from '@/stores/report.store';
 import type { DisputeRecords } from '../queries/useLog';
 import { useSettings } from '../queries/useSettings';
@@ -10,19 +10,21 @@ import { usePeriod } from '../usePeriod';
 import { useToday } from '../useToday';
 import { useWording } from '../useWording';
 
-/** Pages are counted only once the person pauses. */
-const COUNT_DELAY_MS = 250;
+/** The request without its ticks, so that a tick does not redraw the options. */
+export type ReportSetup = Omit<ReportRequest, 'excludedEventIds'>;
 
-interface ReportState {
-  request: ReportRequest;
-  /** Undefined until the period's events have been read. */
+export interface ShownReport {
+  setup: ReportSetup;
+  /** Undefined until the period's events have been read. It may be a moment behind the last tap. */
   report?: Report;
+  /** The events of that report's period, ticked or not. */
+  events: readonly NoiseEvent[];
   /** True when there is something to copy or export. */
   isReady: boolean;
   isLabelValid: boolean;
 }
 
-export function useReport(records: DisputeRecords): ReportState {
+export function useReport(records: DisputeRecords): ShownReport & { latest: () => Report } {
   const { choice, layout, includeSteps, excludedEventIds, typedLabel } = useReportStore();
   const settings = useSettings();
   const appLanguage = useWording().language;
@@ -33,48 +35,28 @@ export function useReport(records: DisputeRecords): ReportState {
   const generatedOn = useToday();
   const { period, isLoaded } = usePeriod(choice, records);
 
-  const request = useMemo((): ReportRequest => {
+  const setup = useMemo((): ReportSetup => {
     const { dispute, log, steps } = records;
     const options = { layout, language, includeMemos, includeSteps, reporterLabel, generatedOn };
-    return { dispute, events: log.events, steps, period, excludedEventIds, ...options };
-  }, [
-    records,
-    period,
-    excludedEventIds,
-    layout,
-    language,
-    includeMemos,
-    includeSteps,
-    reporterLabel,
-    generatedOn,
-  ]);
+    return { dispute, events: log.events, steps, period, ...options };
+  }, [records, period, layout, language, includeMemos, includeSteps, reporterLabel, generatedOn]);
 
   // A tick or a chip shows at once; the totals follow.
-  const settled = useDeferredValue(isLoaded ? request : undefined);
-  const report = useMemo(() => settled && buildReport(settled), [settled]);
-  const isReady = isLoaded && label.success && Boolean(report?.figures.count);
-  return { request, report, isReady, isLabelValid: label.success };
-}
+  const settled = useDeferredValue(isLoaded ? setup : undefined);
+  const settledIds = useDeferredValue(excludedEventIds);
+  const report = useMemo(
+    () => settled && buildReport({ ...settled, excludedEventIds: settledIds }),
+    [settled, settledIds],
+  );
+  const { events: log, period: dates } = settled ?? {};
+  const events = useMemo(() => (log && dates ? eventsIn(log, dates) : []), [log, dates]);
 
-interface PageCount {
-  pages: number;
-  parts: number;
-}
-
-/** Undefined while the pages are being laid out. */
-export function usePageCount(report: Report): PageCount | undefined {
-  const [counted, setCounted] = useState<PageCount & { report: Report }>();
-  useEffect(() => {
-    const controller = new AbortController();
-    const count = async (): Promise<void> => {
-      const parts = await layOut(report, { signal: controller.signal });
-      setCounted({ report, pages: pageCount(parts), parts: parts.length });
-    };
-    const timer = setTimeout(() => bestEffort(count()), COUNT_DELAY_MS);
-    return () => {
-      clearTimeout(timer);
-      controller.abort();
-    };
-  }, [report]);
-  return counted?.report === report ? counted : undefined;
+  return {
+    setup,
+    report,
+    events,
+    isReady: isLoaded && label.success && Boolean(report?.figures.count),
+    isLabelValid: label.success,
+    latest: () => buildReport({ ...setup, excludedEventIds }),
+  };
 }

@@ -42,16 +42,17 @@ const stepsQuery = (repository: Repository, id: string): UseQueryOptions<readonl
   queryFn: () => repository.listSteps(id),
 });
 
-/** Gives the newest events first, and the whole log once it has been read. */
+/** Gives the newest events first, and the whole log once it is wanted and has been read. */
 export function useDisputeRecords(
   dispute: Dispute,
   firstSpan: LogSpan,
+  wantsWhole: boolean,
 ): { records?: DisputeRecords; error: Error | null } {
   const { repository } = useServices();
   const first = useQuery(logQuery(repository, dispute.id, firstSpan));
   const whole = useQuery({
     ...logQuery(repository, dispute.id, 'whole'),
-    enabled: Boolean(first.data?.since),
+    enabled: wantsWhole && Boolean(first.data?.since),
   });
   const { data: steps, error } = useQuery(stepsQuery(repository, dispute.id));
   const log = whole.data ?? first.data;

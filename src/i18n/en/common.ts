@@ -25,8 +25,6 @@ export const state = {
   leave: 'Discard your changes?',
   leaveHelp: 'What you entered has not been saved.',
   permanent: 'Deletion is permanent. There is no cloud copy.',
-  saved: 'Saved',
-  deleted: 'Deleted',
 } as const;
 
 export const faults = {

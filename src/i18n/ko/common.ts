@@ -27,8 +27,6 @@ export const state: Translation<typeof en.state> = {
   leave: '저장하지 않고 나갈까요?',
   leaveHelp: '입력한 내용이 아직 저장되지 않았습니다.',
   permanent: '삭제하면 되돌릴 수 없으며, 클라우드 사본도 없습니다.',
-  saved: '저장했습니다',
-  deleted: '삭제했습니다',
 };
 
 export const faults: Translation<typeof en.faults> = {

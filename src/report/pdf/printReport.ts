@@ -1,10 +1,10 @@
+import { Mutex } from 'async-mutex';
 import type { LocalFile } from '@/device/files';
 import type { Printer } from '@/device/printer';
 import { failingAs, Fault } from '@/domain/fault';
 import { stageOf, throwIfCancelled, type Job } from '@/lib/job';
 import type { Report } from '../model';
 import { documentOf, layOut } from './document';
-import { Mutex } from 'async-mutex';
 
 const PART_TIMEOUT_MS = 90_000;
 const LAYOUT_SHARE = 0.1;

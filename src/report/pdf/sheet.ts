@@ -25,7 +25,7 @@ export const BLANK_HEIGHT = 36;
 export const STYLES = markup`
 @page{margin:0}
 *{box-sizing:border-box;margin:0}
-body{font:${FONT_SIZE}px/${LINE_HEIGHT}px Helvetica,Arial,Roboto,"Apple SD Gothic Neo","Noto Sans CJK KR","Noto Sans KR","Malgun Gothic",sans-serif;color:#111;-webkit-text-size-adjust:100%;-webkit-print-color-adjust:exact;print-color-adjust:exact}
+body{font:${FONT_SIZE}px/${LINE_HEIGHT}px Helvetica,Arial,Roboto,"Apple SD Gothic Neo","Noto Sans CJK KR","Noto Sans KR","Malgun Gothic",sans-serif;font-kerning:none;font-variant-ligatures:none;color:#111;-webkit-text-size-adjust:100%;-webkit-print-color-adjust:exact;print-color-adjust:exact}
 .page{padding:${MARGIN}px ${MARGIN}px 0}
 .page+.page{break-before:page;page-break-before:always}
 .body{height:${BODY_HEIGHT}px}
@@ -55,7 +55,6 @@ dd{flex:1;white-space:pre}
 .legend dl{font-size:10px;line-height:14px}
 .legend dt{font-weight:700;color:#111}
 svg{display:block;margin:0 auto;font-size:9px;text-anchor:middle}
-@media screen{html{background:#ddd}.page{width:794px;height:1123px;margin:12px auto;background:#fff}}
 `;
 
 export const INK = {

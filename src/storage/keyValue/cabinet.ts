@@ -1,3 +1,4 @@
+import { isFault } from '@/domain/fault';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { Folder } from './folder';
 import {
@@ -10,7 +11,6 @@ import {
   SETTINGS_KEY,
 } from './format';
 import type { KeyValueStore } from './store';
-import { isFault } from '@/domain/fault';
 
 /** The opened store: its settings, and a folder for each dispute. */
 export class Cabinet {

@@ -8,9 +8,9 @@ import { compareSteps, MAX_STEPS, stepSchema } from '@/domain/step';
 import { pacer, stageOf } from '@/lib/job';
 import type { Repository } from '../repository';
 import { Cabinet } from './cabinet';
-import { LogChange } from './logChange';
 import type { Folder } from './folder';
 import { HEAD_PREFIX, KEY_PREFIX, SETTINGS_KEY } from './format';
+import { LogChange } from './logChange';
 import { readLog } from './readLog';
 import { withFaults, type KeyValueStore } from './store';
 

@@ -1,0 +1,95 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ShownReport } from '@/hooks/export/useReport';
+import { useWording } from '@/hooks/useWording';
+import type { Report } from '@/report/model';
+import { summaryText } from '@/report/summary';
+import { changeReportDraft, useReportStore } from '@/stores/report.store';
+import { space } from '@/theme/tokens';
+import { Placard, Waiting } from '../common/Placard';
+import { Unreadable } from '../common/ReadFailure';
+import { HelpLink } from '../help/HelpLink';
+import { Overview } from '../patterns/Overview';
+import { PeriodPicker } from '../patterns/PeriodPicker';
+import { Banner } from '../ui/Banner';
+import { Card } from '../ui/Card';
+import { Fold } from '../ui/Fold';
+import { Column } from '../ui/Layout';
+import { ListItem } from '../ui/ListItem';
+import { Text } from '../ui/Text';
+import { PreviewHeading } from './PreviewHeading';
+import { PreviewList } from './PreviewList';
+import { ReportOptions } from './ReportOptions';
+
+/** A component, so that the text is worded only while it is unfolded. */
+function SummaryText({ report }: { report: Report }): ReactNode {
+  return (
+    <Text variant="note" selectable>
+      {summaryText(report)}
+    </Text>
+  );
+}
+
+interface ReportViewProps extends ShownReport {
+  unreadable: number;
+  onExport: (kind: 'csv') => void;
+}
+
+export const ReportView = memo(function ReportView(props: ReportViewProps): ReactNode {
+  const { setup, report, events, isReady, isLabelValid, unreadable, onExport } = props;
+  const { t } = useWording();
+  const choice = useReportStore((state) => state.choice);
+  const showAll = {
+    title: t('patterns.showAll'),
+    onPress: () => changeReportDraft({ choice: { kind: 'all' } }),
+  };
+
+  const header = (
+    <Column gap="md" style={styles.header}>
+      <PeriodPicker
+        choice={choice}
+        period={setup.period}
+        steps={setup.steps}
+        onChange={(picked) => changeReportDraft({ choice: picked })}
+      />
+      <Unreadable count={unreadable} />
+      {!report && <Waiting />}
+      {report && events.length === 0 && (
+        <Placard
+          icon="document-text-outline"
+          title={t('report.empty')}
+          help={t('report.emptyHelp')}
+          action={setup.events.length > 0 ? showAll : undefined}
+        />
+      )}
+      {report && events.length > 0 && <Overview figures={report.figures} />}
+      <Card>
+        <ReportOptions setup={setup} />
+        {report && isReady && (
+          <Fold
+            icon="chatbox-ellipses-outline"
+            title={t('report.summaryText')}
+            detail={t('report.summaryHelp')}
+          >
+            <SummaryText report={report} />
+          </Fold>
+        )}
+        <ListItem
+          icon="grid-outline"
+          title={t('report.csv')}
+          detail={t('report.csvHelp')}
+          disabled={!isReady}
+          onPress={() => onExport('csv')}
+        />
+        <HelpLink />
+      </Card>
+      {!isLabelValid && <Banner tone="red" text={t('report.reporterInvalid')} />}
+      {report && events.length > 0 && <PreviewHeading report={report} />}
+    </Column>
+  );
+  return <PreviewList events={events} report={report} header={header} />;
+});
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+});
