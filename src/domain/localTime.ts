@@ -27,7 +27,7 @@ export const clockOf = (at: Timestamp): string => at.slice(11, 16);
 export const exactClockOf = (at: Timestamp): string =>
   at[16] === ':' ? at.slice(11, 19) : `${clockOf(at)}:00`;
 /** `+09:00` */
-export const offsetOf = (at: Timestamp): string => (at.endsWith('Z') ? '+00:00' : at.slice(-6));
+const offsetOf = (at: Timestamp): string => (at.endsWith('Z') ? '+00:00' : at.slice(-6));
 
 export const instantOf = (at: Timestamp): number => Date.parse(at);
 

@@ -9,7 +9,7 @@ export const MAX_STEPS = 500;
 export const STEP_KINDS = ['office', 'center', 'visit', 'measurement', 'other'] as const;
 export type StepKind = (typeof STEP_KINDS)[number];
 
-export const stepFieldsSchema = z.object({
+const stepFieldsSchema = z.object({
   date: dateKeySchema,
   kind: z.enum(STEP_KINDS),
   note: optionalText(STEP_NOTE_LIMIT),

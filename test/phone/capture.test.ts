@@ -39,7 +39,8 @@ test('a sample redraws only the live level', async () => {
   const before = new Set(texts().map(({ props }) => props));
   await hear(-20, 300);
   const redrawn = texts().filter(({ props }) => !before.has(props));
-  expect(redrawn.map(({ children }) => children[0])).toEqual(['≈80.0', ' dB (reference)']);
+  expect(redrawn).toHaveLength(1);
+expect(screen.getByText('≈80.0 dB (reference)')).toContainElement(redrawn[0]);
 });
 
 test('the person’s own taps, at either end or between, are not the peak', async () => {
