@@ -40,7 +40,7 @@ test('a sample redraws only the live level', async () => {
   await hear(-20, 300);
   const redrawn = texts().filter(({ props }) => !before.has(props));
   expect(redrawn).toHaveLength(1);
-expect(screen.getByText('≈80.0 dB (reference)')).toContainElement(redrawn[0]);
+  expect(screen.getByText('≈80.0 dB (reference)')).toContainElement(redrawn[0]);
 });
 
 test('the person’s own taps, at either end or between, are not the peak', async () => {

@@ -197,3 +197,9 @@ describe('on a store with faults', () => {
     see(/Update the app/);
   });
 });
+
+test('with no dispute, Record is disabled and asks for one', async () => {
+  await launch({ repository: memoryRepository({ settings: SET_UP }) });
+  expect(screen.getByLabelText('Start measuring')).toBeDisabled();
+  see('Create a dispute');
+});

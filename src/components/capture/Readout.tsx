@@ -76,7 +76,7 @@ export function Readout({ isRoomy }: { isRoomy: boolean }): ReactNode {
         <Text variant="note" color="secondary" centered>
           {prompt.help}
         </Text>
-        <Button {...prompt.action} />{' '}
+        <Button {...prompt.action} />
       </Column>
     );
   }

@@ -36,6 +36,8 @@ export async function launch({
   const services = { ...adapters, repository };
   const view = renderRouter('app', {
     initialUrl: link,
+    // A phone refuses bare text in a View, where a browser shows it.
+    unstable_validateStringsRenderedWithinText: true,
     wrapper: ({ children }) => <Providers services={services}>{children}</Providers>,
   });
   await settle();
