@@ -46,7 +46,9 @@ export function followSaved(saved: readonly NoiseEvent[]): void {
   const latest = (event: NoiseEvent): NoiseEvent =>
     saved.find(({ id }) => id === event.id) ?? event;
   useDraftsStore.setState(({ drafts, lastLogged }) => ({
-    drafts: drafts.map((draft) => ({ ...draft, event: latest(draft.event) })),
+    drafts: drafts
+      .filter(({ event, isParked }) => !isParked || latest(event).memo === event.memo)
+      .map((draft) => ({ ...draft, event: latest(draft.event) })),
     lastLogged: lastLogged && latest(lastLogged),
   }));
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCapture } from '@/hooks/capture/useCapture';
 import { useKeepMeasuring } from '@/hooks/capture/useKeepMeasuring';
@@ -38,13 +38,10 @@ function Strip({ tone, icon, action, children }: StripProps): ReactNode {
 
 /**
  * Capturing, as the other tabs see it. It is mounted for as long as the tabs are, so it also
- * keeps the listeners that must work on any of them.
+ * keeps the listeners that must work on any of them. No `memo`: React 19.2 leaves effect events
+ * stale inside one.
  */
-export const CaptureStrip = memo(function CaptureStrip({
-  isOnRecord,
-}: {
-  isOnRecord: boolean;
-}): ReactNode {
+export function CaptureStrip({ isOnRecord }: { isOnRecord: boolean }): ReactNode {
   usePutDown();
   useShortcuts();
   const { t } = useWording();
@@ -82,6 +79,6 @@ export const CaptureStrip = memo(function CaptureStrip({
       {t(`sheet.${outcome}`)}
     </Strip>
   );
-});
+}
 
 const styles = StyleSheet.create({ strip: { paddingLeft: space.lg, paddingRight: space.sm } });

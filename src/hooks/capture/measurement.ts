@@ -4,6 +4,8 @@ import { MAX_MEASURED_SEC, type Timing } from '@/domain/event';
 import { timestampNow } from '@/domain/localTime';
 import type { Services } from '@/services/services';
 
+const LIMIT_MS = MAX_MEASURED_SEC * 1000;
+
 export interface Measured extends Timing {
   levelsDbfs: readonly number[];
   endedBy: 'person' | 'limit' | 'background' | 'interruption';
@@ -27,7 +29,12 @@ export function startMeasurement(
   // Monotonic, so that a clock change can't stretch or shrink the event.
   const startedMs = performance.now();
   const levelsDbfs: number[] = [];
-  const limit = setTimeout(() => end('limit'), MAX_MEASURED_SEC * 1000);
+  let answeredMs = Infinity;
+  const limit = setTimeout(() => {
+    // Nobody was timing a noise while the permission prompt stood unanswered: only the tap counts.
+    if (answeredMs - startedMs < LIMIT_MS) end('limit');
+    else end('background', Infinity);
+  }, LIMIT_MS);
   let appState: NativeEventSubscription | undefined;
   let isOver = false;
 
@@ -46,6 +53,7 @@ export function startMeasurement(
 
   async function openMicrophone(): Promise<void> {
     const access = await meter.requestAccess().finally(() => {
+      answeredMs = performance.now();
       // The permission prompt itself backgrounds the app on Android, so listen only after it.
       if (isOver) return;
       appState = AppState.addEventListener('change', (state) => {
