@@ -62,8 +62,11 @@ function settingsFrom(
   stored: readonly Dispute[],
 ): Partial<Settings> {
   const { activeDisputeId, ...preferences } = backup.settings;
+  const isNewHere = backup.disputes.some(({ id }) => !stored.some((ours) => ours.id === id));
   const changes: Partial<Settings> = Object.fromEntries(
     (Object.keys(preferences) as (keyof typeof preferences)[])
+      // Memos that are off on a phone in use may be off by choice.
+      .filter((key) => (key === 'includeMemosDefault' ? stored.length === 0 : isNewHere))
       .filter((key) => current[key] === DEFAULT_SETTINGS[key] && current[key] !== preferences[key])
       .map((key) => [key, preferences[key]]),
   );
@@ -126,11 +129,11 @@ export async function applyRestore(
   job: Job = {},
 ): Promise<void> {
   const { merges, settings } = plan;
+  if (Object.keys(settings).length > 0) await repository.saveSettings(settings);
   for (const [index, { disputeId, disputes, events, steps }] of merges.entries()) {
     const stage = stageOf(job, index / merges.length, (index + 1) / merges.length);
     for (const dispute of disputes.records) await repository.saveDispute(dispute);
     if (steps.records.length > 0) await repository.saveSteps(disputeId, steps.records);
     if (events.records.length > 0) await repository.saveEvents(disputeId, events.records, stage);
   }
-  if (Object.keys(settings).length > 0) await repository.saveSettings(settings);
 }

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { writeBackup } from '@/backup/writeBackup';
 import type { Timestamp } from '@/domain/localTime';
+import type { Settings } from '@/domain/settings';
 import type { MakeFiles } from '@/hooks/export/useShareFlow';
 import { useSaveSettings } from '@/hooks/mutations/useSettingsWrites';
 import { useDisputes } from '@/hooks/queries/useDisputes';
@@ -28,6 +29,8 @@ export function BackupCard(): ReactNode {
   const newer = useCountNewerThan(lastBackupAt);
   const [isSharing, setSharing] = useState(false);
   const [leftOut, setLeftOut] = useState(0);
+  // The share sheet doesn't say if it was cancelled, so the person can put the last date back.
+  const [before, setBefore] = useState<Pick<Settings, 'lastBackupAt'>>();
   const madeAt = useRef<Timestamp>(null);
 
   const make: MakeFiles = async (job) => {
@@ -39,8 +42,11 @@ export function BackupCard(): ReactNode {
   // A file that never reached the share sheet is no backup.
   const onShared = (): void => {
     setSharing(false);
+    setBefore({ lastBackupAt });
     saveSettings.mutate({ lastBackupAt: madeAt.current });
   };
+  const takeBack = (): void =>
+    saveSettings.mutate({ ...before }, { onSuccess: () => setBefore(undefined) });
   const newerText = newer ? t('backup.newer', { count: newer }) : t('backup.noneNewer');
 
   return (
@@ -56,6 +62,13 @@ export function BackupCard(): ReactNode {
           <Caption title={t('backup.never')} />
         )}
       </Row>
+      {before && (
+        <Banner
+          tone="accent"
+          text={t('backup.check')}
+          actions={[{ title: t('backup.notKept'), onPress: takeBack }]}
+        />
+      )}
       <Unreadable count={leftOut} />
       <Text variant="note" color="secondary">
         {`${t('backup.help')} ${t('backup.readable')}`}

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import type { Files } from '../files';
 
 const EXPORTS = 'Exports';
@@ -31,8 +32,12 @@ export const files: Files = {
   },
 
   async pick() {
-    // Any type: messengers rename files and change their MIME type.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    const { assets } = await getDocumentAsync({
+      // Messengers rename files and change their MIME type.
+      type: '*/*',
+      // iOS hands over a copy already. With a second, the first would be left behind.
+      copyToCacheDirectory: Platform.OS !== 'ios',
+    });
     if (!assets) return null;
     const copy = new File(assets[0].uri);
     return { size: copy.size, text: () => copy.text(), release: () => remove(copy) };

@@ -57,6 +57,7 @@ export const report = {
     diary:
       'Date, type and duration with no dB, and blank lines to sign, as the center’s measurement application asks. It is not the official form.',
   },
+  review: 'Review the records',
   preview: 'Preview',
   previewHelp: 'Untick an event to leave it out.',
   unticked: '{{count, number}} unticked',
@@ -86,6 +87,8 @@ export const backup = {
   last: 'Last backup made {{at}}',
   newer: '{{count, number}} records are newer',
   newer_one: '1 record is newer',
+  check: 'The backup exists only where you saved or sent it.',
+  notKept: 'I didn’t save it',
   noneNewer: 'No records are newer',
 } as const;
 

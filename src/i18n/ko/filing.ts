@@ -60,6 +60,7 @@ export const report: Translation<typeof en.report> = {
     diary:
       '센터의 소음 측정 신청에 필요한 일시·유형·지속 시간과 서명란을 dB 없이 담습니다. 공식 서식은 아닙니다.',
   },
+  review: '포함될 기록 확인',
   preview: '미리보기',
   previewHelp: '체크를 해제한 기록은 보고서에서 빠집니다.',
   unticked: '{{count, number}}건 제외',
@@ -87,6 +88,8 @@ export const backup: Translation<typeof en.backup> = {
   never: '아직 백업하지 않았습니다',
   last: '마지막 백업 생성 {{at}}',
   newer: '이후 추가·변경된 기록 {{count, number}}건',
+  check: '백업 파일은 방금 저장하거나 보낸 곳에만 남습니다.',
+  notKept: '저장하지 않았어요',
   noneNewer: '이후 추가·변경된 기록 없음',
 };
 

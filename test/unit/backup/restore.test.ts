@@ -80,12 +80,14 @@ test('another phone’s dB offset is not taken, nor is a choice made on this one
   const settings = {
     dbOffset: 7,
     reporterLabel: 'theirs',
+    includeMemosDefault: true,
     appearance: 'dark',
     activeDisputeId: DISPUTE_ID,
   };
   await restore(repository, JSON.stringify(aBackup({ settings })));
   expect(await repository.loadSettings()).toMatchObject({
     dbOffset: 0,
+    includeMemosDefault: false,
     reporterLabel: 'mine',
     appearance: 'dark',
     activeDisputeId: 'ours',
