@@ -58,6 +58,13 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     ignores: ['test/**'],
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXElement > JSXExpressionContainer > Literal[value=" "]',
+          message: 'React Native refuses bare text outside Text.',
+        },
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error',

@@ -1,5 +1,6 @@
 import { Paths } from 'expo-file-system';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Modal } from 'react-native';
 import { filesIn, hear, launch, settle, tap, wait } from './support/app';
 import { isMicrophoneOn, phone, setAppState } from './support/natives';
 
@@ -148,6 +149,14 @@ test.each(['inactive', 'background'])(
   },
 );
 
+test('a prompt left unanswered logs the tap, and not five minutes of noise', async () => {
+  phone.permission = 'undetermined';
+  phone.prompt = () => new Promise(() => undefined);
+  await start();
+  await wait(300_000);
+  await expectOneEvent({ source: 'no_mic', durationSec: 1 });
+});
+
 test('a failed save shows the toast and keeps the values, and Retry stores one event', async () => {
   await start();
   await hear(-40, 3000);
@@ -172,6 +181,7 @@ test('an unsaved event leaves only by a confirmed Discard', async () => {
   await tap('Just heard it');
   await tap('Discard');
   expect(screen.getByText('Discard this event?')).toBeOnTheScreen();
-  await tap('Discard', 0);
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  await tap('Discard');
   expect(screen.queryByText('Not saved yet')).toBeNull();
 });

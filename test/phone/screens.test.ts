@@ -3,9 +3,9 @@ import { mockAndroidDialogDateChange } from '@react-native-community/datetimepic
 import Constants from 'expo-constants';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
-import { manyEvents } from '../support/builders';
+import { aDispute, manyEvents } from '../support/builders';
 import { memoryRepository } from '../support/memoryRepository';
-import { storeWith } from '../support/phoneStore';
+import { contentsOf, storeWith } from '../support/phoneStore';
 import { filesIn, hear, launch, SET_UP, settle, tap, wait } from './support/app';
 import { expoModules, isMicrophoneOn, phone, setAppState } from './support/natives';
 
@@ -92,6 +92,8 @@ test('a backup counts only once it reaches the share sheet, and Delete all remov
   await tap('Retry');
   see('Last backup made 18 Mar 2026 23:30');
   expect(filesIn()).toEqual(['noise-log-backup_2026-03-18.json']);
+  await tap('I didn’t save it');
+  see('No backup made yet');
 
   await tap('Delete all data');
   fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'DELETE');
@@ -146,6 +148,19 @@ test('the quick actions log and measure, from any screen', async () => {
   await hear(-40, 2000);
   await tap('Stop');
   expect(await app.events()).toMatchObject([{ source: 'manual' }, { source: 'measured' }]);
+});
+
+test('a quick action logs to the dispute that is selected now', async () => {
+  const disputes = [aDispute(), aDispute({ id: 'other', name: 'Next door' })];
+  const app = await launch({
+    repository: memoryRepository({ disputes, settings: SET_UP }),
+    url: '/settings',
+  });
+  fireEvent.press(screen.getByText('Next door'));
+  await settle();
+  await act(async () => expoModules.ExpoQuickActions.emit('onQuickAction', { id: 'heard' }));
+  await settle();
+  expect((await contentsOf(app.repository)).events).toMatchObject([{ disputeId: 'other' }]);
 });
 
 test.each(['record?action=measure', 'heard', 'events/new'])(

@@ -29,6 +29,18 @@ function DraftSheet({ draft }: { draft: Draft }): ReactNode {
     <Sheet
       title={t(`sheet.${outcome}`)}
       onDismiss={putDown}
+      above={
+        isAsking && (
+          <DiscardDialog
+            {...(!isStored && {
+              title: t('sheet.discardEvent'),
+              help: t('sheet.discardEventHelp'),
+            })}
+            onKeep={() => setAsking(false)}
+            onDiscard={discard}
+          />
+        )
+      }
       actions={[
         error
           ? { title: t('action.discard'), variant: 'danger', onPress: leave }
@@ -54,13 +66,6 @@ function DraftSheet({ draft }: { draft: Draft }): ReactNode {
         value={{ ...event, ...changes }}
         onChange={(more) => putDraft({ ...draft, changes: { ...changes, ...more } })}
       />
-      {isAsking && (
-        <DiscardDialog
-          {...(!isStored && { title: t('sheet.discardEvent'), help: t('sheet.discardEventHelp') })}
-          onKeep={() => setAsking(false)}
-          onDiscard={discard}
-        />
-      )}
     </Sheet>
   );
 }

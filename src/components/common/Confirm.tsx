@@ -29,8 +29,7 @@ export function DiscardDialog({ title, help, onKeep, onDiscard }: DiscardDialogP
   );
 }
 
-interface DeleteButtonProps<T> {
-  title: string;
+interface Deletion<T> {
   question: string;
   help?: string;
   write: Write<T>;
@@ -39,37 +38,39 @@ interface DeleteButtonProps<T> {
 }
 
 /** Deletes a record after saying that there is no way back. */
+export function DeleteDialog<T>(props: Deletion<T> & { onCancel: () => void }): ReactNode {
+  const { question, help, write, target, onDeleted, onCancel } = props;
+  const { t } = useWording();
+  return (
+    <Dialog
+      title={question}
+      onDismiss={onCancel}
+      actions={[
+        { title: t('action.cancel'), variant: 'secondary', onPress: onCancel },
+        {
+          title: t('action.delete'),
+          variant: 'danger',
+          disabled: write.isPending,
+          onPress: () => write.mutate(target, { onSuccess: onDeleted }),
+        },
+      ]}
+    >
+      <Text color="secondary">{[help, t('state.permanent')].filter(Boolean).join(' ')}</Text>
+      <Failure error={write.error} />
+    </Dialog>
+  );
+}
+
 export function DeleteButton<T>({
   title,
-  question,
-  help,
-  write,
-  target,
-  onDeleted,
-}: DeleteButtonProps<T>): ReactNode {
-  const { t } = useWording();
+  ...deletion
+}: Deletion<T> & { title: string }): ReactNode {
   const [isAsking, setAsking] = useState(false);
-  const cancel = (): void => setAsking(false);
   return (
     <>
       <Button title={title} variant="danger" icon="trash-outline" onPress={() => setAsking(true)} />
-      {isAsking && !write.isSuccess && (
-        <Dialog
-          title={question}
-          onDismiss={cancel}
-          actions={[
-            { title: t('action.cancel'), variant: 'secondary', onPress: cancel },
-            {
-              title: t('action.delete'),
-              variant: 'danger',
-              disabled: write.isPending,
-              onPress: () => write.mutate(target, { onSuccess: onDeleted }),
-            },
-          ]}
-        >
-          <Text color="secondary">{[help, t('state.permanent')].filter(Boolean).join(' ')}</Text>
-          <Failure error={write.error} />
-        </Dialog>
+      {isAsking && !deletion.write.isSuccess && (
+        <DeleteDialog {...deletion} onCancel={() => setAsking(false)} />
       )}
     </>
   );

@@ -24,16 +24,19 @@ export function ShareDialog({
   children,
 }: ShareDialogProps): ReactNode {
   const { t } = useWording();
-  const { progress, error, parts, opened, begin, sharePart } = useShareFlow(make, onShared);
+  const { progress, error, parts, opened, begin, sharePart, onHidden } = useShareFlow(
+    make,
+    onShared,
+  );
   const cancel = { title: t('action.cancel'), variant: 'secondary', onPress: onClose } as const;
   // A stray tap outside must not throw away minutes of printing.
-  const stay = (): void => undefined;
+  const busy = { onDismiss: () => undefined, onHidden };
 
   if (parts.length > 0) {
     return (
       <Dialog
+        {...busy}
         title={t('share.parts', { count: parts.length })}
-        onDismiss={stay}
         actions={[{ title: t('action.done'), onPress: onClose }]}
       >
         <Text color="secondary">{t('share.partsHelp')}</Text>
@@ -52,7 +55,7 @@ export function ShareDialog({
   }
   if (progress !== null) {
     return (
-      <Dialog title={t('share.working')} onDismiss={stay} actions={[cancel]}>
+      <Dialog {...busy} title={t('share.working')} actions={[cancel]}>
         <ProgressBar fraction={progress} label={t('share.working')} />
       </Dialog>
     );

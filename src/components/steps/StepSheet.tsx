@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
@@ -8,10 +9,11 @@ import { useDeleteStep, useSaveStep } from '@/hooks/mutations/useStepWrites';
 import { useToday } from '@/hooks/useToday';
 import { useWording } from '@/hooks/useWording';
 import { describeInvalid } from '@/i18n/errors';
-import { DeleteButton, DiscardDialog } from '../common/Confirm';
+import { DeleteDialog, DiscardDialog } from '../common/Confirm';
 import { CountedField } from '../common/CountedField';
 import { DateField } from '../common/DateField';
 import { Failure } from '../common/Failure';
+import { Button } from '../ui/Button';
 import { Choice } from '../ui/Choice';
 import { Sheet } from '../ui/Overlay';
 import { STEP_ICONS } from './StepRow';
@@ -30,7 +32,7 @@ export function StepSheet({ disputeId, step, onClose }: StepSheetProps): ReactNo
   const save = useSaveStep();
   const remove = useDeleteStep();
   const [newId] = useState(() => uuid());
-  const [isAsking, setAsking] = useState(false);
+  const [question, setQuestion] = useState<'discard' | 'delete'>();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(stepFormSchema),
     defaultValues: {
@@ -44,16 +46,32 @@ export function StepSheet({ disputeId, step, onClose }: StepSheetProps): ReactNo
   const { field: date } = useController({ control, name: 'date' });
   const { field: note } = useController({ control, name: 'note' });
 
-  const leave = (): void => (isDirty ? setAsking(true) : onClose());
+  const leave = (): void => (isDirty ? setQuestion('discard') : onClose());
+  usePreventRemove(isDirty, leave);
   const submit = handleSubmit((fields) => {
     const saved = step ? revised(step, fields) : { ...newRecord(newId), disputeId, ...fields };
     save.mutate(saved, { onSuccess: onClose });
   });
 
+  const stay = (): void => setQuestion(undefined);
+  const questions = {
+    discard: <DiscardDialog onKeep={stay} onDiscard={onClose} />,
+    delete: step && (
+      <DeleteDialog
+        question={t('steps.confirmDelete')}
+        write={remove}
+        target={step}
+        onDeleted={onClose}
+        onCancel={stay}
+      />
+    ),
+  };
+
   return (
     <Sheet
       title={t(step ? 'steps.one' : 'steps.add')}
       onDismiss={leave}
+      above={question && questions[question]}
       actions={[
         { title: t('action.cancel'), variant: 'secondary', onPress: leave },
         { title: t('action.save'), disabled: save.isPending, onPress: submit },
@@ -84,15 +102,13 @@ export function StepSheet({ disputeId, step, onClose }: StepSheetProps): ReactNo
         onChangeText={note.onChange}
       />
       {step && (
-        <DeleteButton
+        <Button
           title={t('steps.delete')}
-          question={t('steps.confirmDelete')}
-          write={remove}
-          target={step}
-          onDeleted={onClose}
+          variant="danger"
+          icon="trash-outline"
+          onPress={() => setQuestion('delete')}
         />
       )}
-      {isAsking && <DiscardDialog onKeep={() => setAsking(false)} onDiscard={onClose} />}
     </Sheet>
   );
 }

@@ -38,9 +38,9 @@ export function SelectionBar({ selected, onSelectAll, onDone }: SelectionBarProp
     );
 
   return (
-    <Row gap="xs" style={[styles.bar, { backgroundColor: colors.accentTint }]}>
+    <Row wrap gap="xs" style={[styles.bar, { backgroundColor: colors.accentTint }]}>
       <IconButton icon="close" label={t('timeline.stopSelecting')} onPress={onDone} />
-      <Text variant="label" aria-live="polite" fill>
+      <Text variant="label" aria-live="polite" style={styles.count}>
         {t('timeline.selected', { count })}
       </Text>
       <Button compact variant="ghost" title={t('timeline.selectAll')} onPress={onSelectAll} />
@@ -68,4 +68,7 @@ export function SelectionBar({ selected, onSelectAll, onDone }: SelectionBarProp
   );
 }
 
-const styles = StyleSheet.create({ bar: { padding: space.xs, paddingRight: space.md } });
+const styles = StyleSheet.create({
+  bar: { justifyContent: 'flex-end', padding: space.xs, paddingRight: space.md },
+  count: { flexGrow: 1 },
+});

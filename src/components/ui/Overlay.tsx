@@ -1,30 +1,26 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme/theme';
 import { DOUBLE_TAP_MS, radius, size, space } from '@/theme/tokens';
 import { Button, type ButtonProps } from './Button';
+import { Layer, type LayerProps } from './Layer';
 import { Row } from './Layout';
 import { Scroller } from './Scroller';
 import { Text } from './Text';
 
-interface OverlayProps {
-  title: string;
-  /** The scrim was tapped, or the system's back button. */
-  onDismiss: () => void;
+interface OverlayProps extends LayerProps {
   /** They stay in view, above the keyboard, while the rest scrolls. */
   actions?: readonly ButtonProps[];
-  children?: ReactNode;
 }
 
 function Overlay({
   kind,
-  title,
-  onDismiss,
   actions,
   children,
+  ...layer
 }: OverlayProps & { kind: 'sheet' | 'dialog' }): ReactNode {
+  const { title, onDismiss } = layer;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isSheet = kind === 'sheet';
@@ -37,15 +33,7 @@ function Overlay({
   }, []);
 
   return (
-    <Modal
-      visible={useIsFocused()}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onDismiss}
-    >
+    <Layer {...layer}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[
@@ -85,7 +73,7 @@ function Overlay({
         </View>
         {isOpening && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -11,6 +11,8 @@ interface ShareFlow extends Pick<JobRunner, 'progress' | 'error'> {
   /** The files of a report in parts. The share sheet takes one at a time. */
   parts: readonly LocalFile[];
   opened: readonly LocalFile[];
+  /** Set while the share sheet needs the screen. Call it once the dialog has gone. */
+  onHidden?: () => void;
   begin: () => void;
   sharePart: (file: LocalFile) => void;
 }
@@ -21,14 +23,19 @@ export function useShareFlow(make: MakeFiles, onDone: () => void): ShareFlow {
   const { progress, error, run } = useJob();
   const [parts, setParts] = useState<readonly LocalFile[]>([]);
   const [opened, setOpened] = useState<readonly LocalFile[]>([]);
-  const share = (file: LocalFile): Promise<void> =>
-    failingAs('shareFailed', () => sharing.share(file));
+  const [onHidden, setOnHidden] = useState<() => void>();
+
+  async function share(file: LocalFile): Promise<void> {
+    await new Promise<void>((resolve) => setOnHidden(() => resolve));
+    await failingAs('shareFailed', () => sharing.share(file)).finally(() => setOnHidden(undefined));
+  }
 
   return {
     progress,
     error,
     parts,
     opened,
+    onHidden,
     begin: () =>
       run(async (job) => {
         const files = await make(job);
