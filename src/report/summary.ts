@@ -50,11 +50,13 @@ export function figureFacts({ figures, language }: Report): Fact[] {
 /** The complaint text for the management office. */
 export function summaryText(report: Report): string {
   const { t, sentence } = wordingFor(report.language);
-  const { pattern } = report.figures;
+  const { pattern, nightsAffected, nightsWoken, daysWithRecords } = report.figures;
+  const hasMoreNights = Math.max(nightsAffected, nightsWoken) > daysWithRecords;
   const facts = [...subjectFacts(report), ...figureFacts(report)];
   return [
     t('document.summary.opening'),
     facts.map(({ label, value }) => `- ${label}: ${value}`).join('\n'),
+    ...(hasMoreNights ? [t('document.summary.nights')] : []),
     ...(pattern ? [sentence(pattern)] : []),
     t('document.summary.request'),
     t('document.disclaimer.full'),

@@ -71,6 +71,15 @@ test('a memo that is too long is refused, and kept whole when the phone is put d
   await app.setScreen('visible');
   await app.tap('Review');
   await expect(app.field('Memo')).toHaveValue('쿵'.repeat(501));
+
+  await app.setScreen('hidden');
+  await app.setScreen('visible');
+  await app.tab('timeline');
+  await app.rows().click();
+  await app.field('Memo').fill('rewritten');
+  await app.tap('Save');
+  await app.tab('record');
+  await expect(app.button('Review')).toBeHidden();
 });
 
 test('Skip asks before it drops a typed memo, and keeps the event', async ({ app }) => {

@@ -123,6 +123,20 @@ test.describe('on a small phone', () => {
     await expect(app.button('Save')).toBeInViewport({ ratio: 1 });
   });
 
+  test('Report leads to its preview, and keeps its one field above the keyboard', async ({
+    app,
+    page,
+  }) => {
+    await page.goto('/?sample=500');
+    await app.tab('report');
+    await app.tap('Review the records');
+    await expect(app.rows('checkbox').nth(1)).toBeInViewport();
+    await app.tap('Options');
+    await app.field('Reporter label (optional)').click();
+    await page.setViewportSize({ width: 320, height: 300 });
+    await expect(app.field('Reporter label (optional)')).toBeInViewport({ ratio: 1 });
+  });
+
   test('a refused save scrolls to its cause', async ({ app }) => {
     await app.begin();
     await app.tab('timeline');

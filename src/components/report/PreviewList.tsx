@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { emptyDay, groupByDay } from '@/domain/days';
 import type { NoiseEvent } from '@/domain/event';
@@ -8,7 +8,8 @@ import { toggleExcluded, useReportStore } from '@/stores/report.store';
 import { space } from '@/theme/tokens';
 import { DayHeading } from '../timeline/DayHeading';
 import { EventRow } from '../timeline/EventRow';
-import { LogList } from '../timeline/LogList';
+import { LogList, type LogListRef } from '../timeline/LogList';
+import { Scroller } from '../ui/Scroller';
 
 const PreviewRow = memo(function PreviewRow({
   event,
@@ -24,13 +25,14 @@ const PreviewRow = memo(function PreviewRow({
 });
 
 interface PreviewListProps {
+  ref: Ref<LogListRef>;
   /** All of the period's events, ticked or not. */
   events: readonly NoiseEvent[];
   report?: Report;
   header: ReactElement;
 }
 
-export function PreviewList({ events, report, header }: PreviewListProps): ReactNode {
+export function PreviewList({ ref, events, report, header }: PreviewListProps): ReactNode {
   const { rows } = useMemo(() => logRows(groupByDay(events), [], 'oldestFirst'), [events]);
   const renderRow = useCallback(
     ({ item }: { item: LogRow }): ReactElement | null => {
@@ -46,7 +48,9 @@ export function PreviewList({ events, report, header }: PreviewListProps): React
     <LogList
       data={report && rows}
       renderItem={renderRow}
+      ref={ref}
       ListHeaderComponent={header}
+      renderScrollComponent={Scroller}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,5 +1,5 @@
-import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ShownReport } from '@/hooks/export/useReport';
 import { useWording } from '@/hooks/useWording';
 import type { Report } from '@/report/model';
@@ -11,6 +11,7 @@ import { Unreadable } from '../common/ReadFailure';
 import { HelpLink } from '../help/HelpLink';
 import { Overview } from '../patterns/Overview';
 import { PeriodPicker } from '../patterns/PeriodPicker';
+import type { LogListRef } from '../timeline/LogList';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { Fold } from '../ui/Fold';
@@ -39,6 +40,12 @@ export const ReportView = memo(function ReportView(props: ReportViewProps): Reac
   const { setup, report, events, isReady, isLabelValid, unreadable, onExport } = props;
   const { t } = useWording();
   const choice = useReportStore((state) => state.choice);
+  const list = useRef<LogListRef>(null);
+  const heading = useRef<View>(null);
+  const showPreview = (): void =>
+    heading.current?.measure((_x, offset) =>
+      list.current?.scrollToOffset({ offset: offset - space.sm, animated: true }),
+    );
   const showAll = {
     title: t('patterns.showAll'),
     onPress: () => changeReportDraft({ choice: { kind: 'all' } }),
@@ -64,6 +71,14 @@ export const ReportView = memo(function ReportView(props: ReportViewProps): Reac
       )}
       {report && events.length > 0 && <Overview figures={report.figures} />}
       <Card>
+        {events.length > 0 && (
+          <ListItem
+            icon="checkbox-outline"
+            title={t('report.review')}
+            detail={t('report.previewHelp')}
+            onPress={showPreview}
+          />
+        )}
         <ReportOptions setup={setup} />
         {report && isReady && (
           <Fold
@@ -84,10 +99,14 @@ export const ReportView = memo(function ReportView(props: ReportViewProps): Reac
         <HelpLink />
       </Card>
       {!isLabelValid && <Banner tone="red" text={t('report.reporterInvalid')} />}
-      {report && events.length > 0 && <PreviewHeading report={report} />}
+      {report && events.length > 0 && (
+        <View ref={heading} collapsable={false}>
+          <PreviewHeading report={report} />
+        </View>
+      )}
     </Column>
   );
-  return <PreviewList events={events} report={report} header={header} />;
+  return <PreviewList ref={list} events={events} report={report} header={header} />;
 });
 
 const styles = StyleSheet.create({

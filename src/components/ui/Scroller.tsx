@@ -1,5 +1,13 @@
-import { createContext, useCallback, useMemo, useRef, type ReactNode } from 'react';
-import { ScrollView, type NativeMethods, type ScrollViewProps } from 'react-native';
+import {
+  createContext,
+  useCallback,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ComponentPropsWithRef,
+  type ReactNode,
+} from 'react';
+import { ScrollView, type NativeMethods } from 'react-native';
 import { space } from '@/theme/tokens';
 
 type Part = Pick<NativeMethods, 'measureInWindow'> | null;
@@ -17,12 +25,16 @@ export const ScrollingContext = createContext<Scrolling | null>(null);
 
 /** A ScrollView for forms: neither the field being typed in nor an error stays out of sight. */
 export function Scroller({
+  ref,
   submitCount,
+  onScroll,
+  onLayout,
   ...props
-}: ScrollViewProps & Pick<Scrolling, 'submitCount'>): ReactNode {
+}: ComponentPropsWithRef<typeof ScrollView> & Pick<Scrolling, 'submitCount'>): ReactNode {
   const view = useRef<ScrollView>(null);
   const followed = useRef<Part>(null);
   const offset = useRef(0);
+  useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => view.current, []);
 
   const reveal = useCallback((part: Part) => {
     part?.measureInWindow((_x, partTop, _width, partHeight) => {
@@ -46,9 +58,15 @@ export function Scroller({
         ref={view}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) => void (offset.current = nativeEvent.contentOffset.y)}
-        onLayout={() => reveal(followed.current)}
+        scrollEventThrottle={16}
+        onScroll={(event) => {
+          offset.current = event.nativeEvent.contentOffset.y;
+          onScroll?.(event);
+        }}
+        onLayout={(event) => {
+          reveal(followed.current);
+          onLayout?.(event);
+        }}
       />
     </ScrollingContext>
   );

@@ -17,7 +17,8 @@ export const document = {
   nightValue: '{{events}} on {{nights}}',
   summary: {
     title: 'Summary',
-    nights: 'An evening and the morning after it count as one night',
+    nights:
+      'The hours after midnight count with the night before, so one date can fall in two nights.',
     opening: 'I am writing to report inter-floor noise, which I have logged as follows.',
     request: 'Please look into this matter. I can provide the full dated log.',
   },

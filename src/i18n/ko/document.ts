@@ -23,7 +23,8 @@ export const document: Translation<typeof english> = {
   nightValue: '{{nights}}에 걸쳐 {{events}}',
   summary: {
     title: '요약',
-    nights: '야간 일수는 저녁부터 이튿날 아침까지를 하루로 셉니다',
+    nights:
+      '자정 이후의 기록은 전날 밤으로 계산하므로, 야간 일수가 기록 일수보다 많을 수 있습니다.',
     opening: '층간소음으로 인한 불편이 있어, 그동안 기록한 내용을 아래와 같이 알려 드립니다.',
     request:
       '위 내용을 확인하시어 필요한 조치를 취해 주시기 바랍니다. 날짜별 상세 기록은 요청하시면 제출하겠습니다.',

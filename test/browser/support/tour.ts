@@ -88,6 +88,8 @@ export async function tourLogging(app: App, look: Look) {
   await look('steps');
   await app.tap(new RegExp(t('terms.step.center')));
   await look('step');
+  await app.tap(t('steps.delete'));
+  await look('delete-step');
 }
 
 export async function tourFiling(app: App, look: Look) {
