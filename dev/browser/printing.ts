@@ -4,7 +4,8 @@ import { element } from './element';
 import { temporaryUri } from './files';
 
 const AS_PAPER = `<style media="screen">html{background:#ddd}
-.page{width:794px;height:1123px;margin:12px auto;background:#fff}</style>`;
+.page{width:794px;height:1123px;margin:12px auto;background:#fff}
+@media (max-width:500px){.page{zoom:.47}}</style>`;
 
 /** A page can't make a PDF by itself, so the file is the HTML that a phone would print. */
 export const printer: Printer = {

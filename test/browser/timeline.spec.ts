@@ -50,6 +50,18 @@ test('a jump reaches an old date, with only the rows near it mounted', async ({ 
   expect(await app.rows().count()).toBeLessThan(60);
 });
 
+test('the list keeps up with quick typing while it is scrolled', async ({ app, page }) => {
+  await page.goto('/?sample=2000');
+  await app.tab('timeline');
+  await app.rows().nth(2).hover();
+  for (const delay of [0, 10, 20, 30]) {
+    await app.field('Search memos').fill('');
+    await page.mouse.wheel(0, 9000);
+    await app.field('Search memos').pressSequentially('ball bouncingz', { delay });
+  }
+  await app.see('No matching events');
+});
+
 test('an edit is marked with the first values, is not lost by going back, and can be deleted', async ({
   app,
 }) => {

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode, type Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { isDay, isEvent, type LogRow } from '@/domain/timeline';
 
 export type LogListRef = FlashListRef<LogRow>;
@@ -8,6 +9,13 @@ const keyOf = (row: LogRow): string => (isDay(row) ? row.date : row.id);
 const kindOf = (row: LogRow): string => (isEvent(row) ? 'event' : isDay(row) ? 'day' : 'step');
 // Left on, a new top row would stay hidden above the visible ones.
 const FOLLOW_TOP = { disabled: true };
+
+/** A row's size can arrive after it was recycled, and the old row's handler would then throw. */
+function Cell({ onLayout, ...props }: ViewProps): ReactNode {
+  const latest = useRef(onLayout);
+  useLayoutEffect(() => void (latest.current = onLayout));
+  return <View {...props} onLayout={(event) => latest.current?.(event)} />;
+}
 
 /** Days, events and steps, with only the rows near the screen mounted. */
 export function LogList(props: FlashListProps<LogRow> & { ref?: Ref<LogListRef> }): ReactNode {
@@ -23,6 +31,7 @@ export function LogList(props: FlashListProps<LogRow> & { ref?: Ref<LogListRef> 
 
   return (
     <FlashList
+      CellRendererComponent={Cell}
       keyExtractor={keyOf}
       getItemType={kindOf}
       maintainVisibleContentPosition={FOLLOW_TOP}
