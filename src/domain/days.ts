@@ -6,32 +6,24 @@ export interface Day {
   date: DateKey;
   /** Oldest first. */
   events: NoiseEvent[];
-  totalSec: number;
-  maxPeakDb: number | null;
 }
 
-export const emptyDay = (date: DateKey): Day => ({
-  date,
-  events: [],
-  totalSec: 0,
-  maxPeakDb: null,
-});
+export const emptyDay = (date: DateKey): Day => ({ date, events: [] });
 
-/** Groups an ordered log by the date each event started on. */
+/** Groups an ordered log by the date each event started on, with one search for each date. */
 export function groupByDay(events: readonly NoiseEvent[]): Day[] {
   const days: Day[] = [];
   for (let start = 0; start < events.length;) {
     const date = dateOf(events[start].startedAt);
     const end = firstIndex(events, ({ startedAt }) => !startedAt.startsWith(date), start);
-    let totalSec = 0;
-    let maxPeakDb: number | null = null;
-    for (let index = start; index < end; index++) {
-      const { durationSec, peakDb } = events[index];
-      totalSec += durationSec;
-      if (peakDb !== null && peakDb > (maxPeakDb ?? -1)) maxPeakDb = peakDb;
-    }
-    days.push({ date, events: events.slice(start, end), totalSec, maxPeakDb });
+    days.push({ date, events: events.slice(start, end) });
     start = end;
   }
   return days;
 }
+
+export const maxPeakOf = ({ events }: Day): number | null =>
+  events.reduce<number | null>(
+    (max, { peakDb }) => ((peakDb ?? -1) > (max ?? -1) ? peakDb : max),
+    null,
+  );

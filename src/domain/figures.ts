@@ -1,6 +1,6 @@
 import type { Day } from './days';
 import { NOISE_TYPES, type NoiseType } from './event';
-import { hourOf, weekdayOf } from './localTime';
+import { hourOf, weekdayOf, type DateKey } from './localTime';
 import { MAX_DB } from './loudness';
 import { isNightHour, patternOf, sumOf, type Pattern } from './pattern';
 import { lengthInDays, type Period } from './period';
@@ -54,30 +54,47 @@ function rankTypes(counts: TypeTally): TypeCount[] {
   );
 }
 
+/** One bit for each hour of a date. */
+type HourSet = number;
+
+const hoursWhere = (test: (hour: number) => boolean): HourSet =>
+  sumOf(zeros(24).map((_, hour) => (test(hour) ? 1 << hour : 0)));
+const NIGHT = hoursWhere(isNightHour);
+const MORNING = hoursWhere((hour) => hour < 12);
+
+/** A night runs from noon to noon, so 23:00 and the 02:00 after it are one night. */
+function addNights(nights: Set<number>, date: DateKey, hours: HourSet): void {
+  const day = Date.parse(date) / DAY_MS;
+  if (hours & MORNING) nights.add(day - 1);
+  if (hours & ~MORNING) nights.add(day);
+}
+
 export function figuresOf(days: readonly Day[], period: Period): Figures {
   const byWeekdayHour = Array.from({ length: 7 }, () => zeros(24));
   const peaksByTenth = zeros(MAX_DB * 10 + 1);
   const types: TypeTally = {};
   const nightsAffected = new Set<number>();
   const nightsWoken = new Set<number>();
-  let lastNight = NaN;
+  let totalSec = 0;
 
   for (const { date, events } of days) {
     const hours = byWeekdayHour[weekdayOf(date)];
-    const dayNumber = Date.parse(date) / DAY_MS;
+    let heard: HourSet = 0;
+    let woken: HourSet = 0;
     // Indexed, since an iterator costs as much as the rest of this loop without a JIT.
     for (let index = 0; index < events.length; index++) {
-      const { startedAt, type, peakDb, wokeMe } = events[index];
+      const { startedAt, durationSec, type, peakDb, wokeMe } = events[index];
       const hour = hourOf(startedAt);
-      // A night runs from noon to noon, so 23:00 and the 02:00 after it are one night.
-      const night = hour < 12 ? dayNumber - 1 : dayNumber;
       const kind = type ?? 'none';
       hours[hour]++;
+      totalSec += durationSec;
       types[kind] = (types[kind] ?? 0) + 1;
-      if (peakDb !== null) peaksByTenth[Math.round(peakDb * 10)]++;
-      if (wokeMe) nightsWoken.add(night);
-      if (night !== lastNight && isNightHour(hour)) nightsAffected.add((lastNight = night));
+      if (peakDb !== null) peaksByTenth[(peakDb * 10 + 0.5) | 0]++;
+      heard |= 1 << hour;
+      if (wokeMe) woken |= 1 << hour;
     }
+    addNights(nightsAffected, date, heard & NIGHT);
+    addNights(nightsWoken, date, woken);
   }
 
   const byHour = zeros(24).map((_, hour) => sumOf(byWeekdayHour.map((hours) => hours[hour])));
@@ -85,7 +102,7 @@ export function figuresOf(days: readonly Day[], period: Period): Figures {
     count: sumOf(byHour),
     daysWithRecords: days.length,
     daysInPeriod: lengthInDays(period),
-    totalSec: sumOf(days.map(({ totalSec }) => totalSec)),
+    totalSec,
     medianPeakDb: medianOf(peaksByTenth),
     byHour,
     byWeekdayHour,

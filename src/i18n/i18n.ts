@@ -22,3 +22,8 @@ void i18n.init({
   // Screens show text as text, and the report escapes its own HTML.
   interpolation: { escapeValue: false },
 });
+
+// Both languages group digits alike. i18next's own formatter builds a new one for each count.
+const numbers = new Intl.NumberFormat('en');
+export const formatNumber = (value: number): string => numbers.format(value);
+i18n.services.formatter?.add('number', formatNumber);

@@ -9,7 +9,7 @@ import type { Period } from '@/domain/period';
 import type { Language } from '@/domain/settings';
 import type { Translation } from './catalogue';
 import type * as en from './en';
-import { i18n } from './i18n';
+import { formatNumber, i18n } from './i18n';
 
 type DateStyle = keyof typeof en.terms.dateFormat;
 
@@ -48,7 +48,6 @@ function createWording(language: Language): Wording {
   const locale = language === 'ko' ? ko : enUS;
   const terms = t('terms', { returnObjects: true });
   const { unit, dateFormat, type } = terms;
-  const numbers = new Intl.NumberFormat(language);
   const dates: Record<string, string> = {};
   const date = (key: DateKey, style: DateStyle = 'full'): string =>
     (dates[style + key] ??= format(noonOf(key), dateFormat[style], { locale }));
@@ -60,7 +59,7 @@ function createWording(language: Language): Wording {
     weekdays: ([1, 2, 3, 4, 5, 6, 0] as const).map((day) =>
       locale.localize.day(day, { width: 'abbreviated' }),
     ),
-    number: (value) => numbers.format(value),
+    number: formatNumber,
     date,
     dateTime: (at) => `${date(dateOf(at), 'compact')} ${clockOf(at)}`,
     period: ({ from, to }, style) =>

@@ -1,15 +1,9 @@
-import {
-  memo,
-  useDeferredValue,
-  useEffect,
-  useState,
-  type ComponentType,
-  type ReactNode,
-} from 'react';
+import { memo, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import type { Dispute } from '@/domain/dispute';
 import type { LogSpan } from '@/hooks/queries/queryClient';
 import { useActiveDispute } from '@/hooks/queries/useDisputes';
 import { useDisputeRecords, type DisputeRecords } from '@/hooks/queries/useLog';
+import { useSettled } from '@/hooks/useSettled';
 import { DisputeNeeded } from '../disputes/DisputeNeeded';
 import { Waiting } from './Placard';
 import { ReadFailure } from './ReadFailure';
@@ -38,7 +32,7 @@ function Loader({ dispute, firstSpan, view }: WithRecordsProps & { dispute: Disp
   const [wantsWhole, setWantsWhole] = useState(false);
   const { records, error } = useDisputeRecords(dispute, firstSpan, wantsWhole);
   // A tab switch or a saved noise shows at once, ahead of the work that a long log brings.
-  const settled = useDeferredValue(records ?? null, null);
+  const settled = useSettled(records ?? null, null);
   const isShown = settled !== null;
   useEffect(() => {
     if (!isShown) return undefined;

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { groupByDay } from '@/domain/days';
 import type { NoiseEvent } from '@/domain/event';
 import { figuresOf } from '@/domain/figures';
@@ -7,6 +7,7 @@ import { MIN_PATTERN_EVENTS } from '@/domain/pattern';
 import { DEFAULT_PERIOD, type Period, type PeriodChoice } from '@/domain/period';
 import { weeklyTrend } from '@/domain/trend';
 import { usePeriod } from '@/hooks/usePeriod';
+import { useSettled } from '@/hooks/useSettled';
 import { useWording } from '@/hooks/useWording';
 import { showRecord } from '@/lib/navigation';
 import { Page } from '../common/Page';
@@ -54,7 +55,7 @@ export function Patterns({ records }: RecordsProps): ReactNode {
   const [choice, setChoice] = useState(DEFAULT_PERIOD);
   const { period, isLoaded } = usePeriod(choice, records);
   // The chip shows at once; the charts follow.
-  const settled = useDeferredValue(isLoaded ? period : undefined);
+  const settled = useSettled(isLoaded ? period : undefined);
   return (
     <Page inTab>
       <PeriodPicker choice={choice} period={period} steps={steps} onChange={setChoice} />

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Day } from '@/domain/days';
+import { maxPeakOf, type Day } from '@/domain/days';
 import { useWording } from '@/hooks/useWording';
 import { approx } from '@/i18n/wording';
 import { useTheme } from '@/theme/theme';
@@ -10,8 +10,8 @@ import { Text } from '../ui/Text';
 export const DayHeading = memo(function DayHeading({ day }: { day: Day }): ReactNode {
   const { t, date } = useWording();
   const { colors } = useTheme();
-  const max =
-    day.maxPeakDb === null ? '' : ` · ${t('timeline.max', { level: approx(day.maxPeakDb) })}`;
+  const peak = maxPeakOf(day);
+  const max = peak === null ? '' : ` · ${t('timeline.max', { level: approx(peak) })}`;
   return (
     <View accessible role="heading" style={[styles.heading, { backgroundColor: colors.page }]}>
       <Text variant="strong">{date(day.date, 'weekday')}</Text>

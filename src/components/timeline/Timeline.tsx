@@ -1,18 +1,11 @@
 import { router } from 'expo-router';
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { groupByDay } from '@/domain/days';
 import type { NoiseEvent } from '@/domain/event';
 import type { DateKey } from '@/domain/localTime';
 import type { Step } from '@/domain/step';
 import { filterEvents, isFiltering, logRows, NO_FILTER, rowOfDate } from '@/domain/timeline';
+import { useSettled } from '@/hooks/useSettled';
 import { useWording } from '@/hooks/useWording';
 import { toggled } from '@/lib/toggled';
 import { FixedPage } from '../common/Page';
@@ -34,7 +27,7 @@ export function Timeline({ records: { dispute, log, steps } }: RecordsProps): Re
   const [openStep, setOpenStep] = useState<Step>();
 
   // The keystroke shows at once; the list follows.
-  const applied = useDeferredValue(filter);
+  const applied = useSettled(filter);
   const isFiltered = isFiltering(applied);
   const events = useMemo(() => filterEvents(log.events, applied), [log.events, applied]);
   const rows = useMemo(

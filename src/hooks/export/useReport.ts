@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import type { NoiseEvent } from '@/domain/event';
 import { eventsIn } from '@/domain/log';
 import { settingsSchema } from '@/domain/settings';
@@ -7,6 +7,7 @@ import { useReportStore } from '@/stores/report.store';
 import type { DisputeRecords } from '../queries/useLog';
 import { useSettings } from '../queries/useSettings';
 import { usePeriod } from '../usePeriod';
+import { useSettled } from '../useSettled';
 import { useToday } from '../useToday';
 import { useWording } from '../useWording';
 
@@ -42,8 +43,8 @@ export function useReport(records: DisputeRecords): ShownReport & { latest: () =
   }, [records, period, layout, language, includeMemos, includeSteps, reporterLabel, generatedOn]);
 
   // A tick or a chip shows at once; the totals follow.
-  const settled = useDeferredValue(isLoaded ? setup : undefined);
-  const settledIds = useDeferredValue(excludedEventIds);
+  const settled = useSettled(isLoaded ? setup : undefined);
+  const settledIds = useSettled(excludedEventIds);
   const report = useMemo(
     () => settled && buildReport({ ...settled, excludedEventIds: settledIds }),
     [settled, settledIds],

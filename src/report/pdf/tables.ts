@@ -1,6 +1,7 @@
 import type { Day } from '@/domain/days';
 import type { NoiseEvent } from '@/domain/event';
 import { clockOf, exactClockOf, weekdayOf } from '@/domain/localTime';
+import { sumOf } from '@/domain/pattern';
 import { markText, marksOf, type MarkKind } from '@/i18n/marks';
 import { approx, wordingFor, type Wording } from '@/i18n/wording';
 import type { Report } from '../model';
@@ -62,7 +63,8 @@ function stepsTable({ steps }: Report, words: Wording): Table {
   };
 }
 
-function dayTotals({ events, totalSec }: Day, { t, duration }: Wording): string {
+function dayTotals({ events }: Day, { t, duration }: Wording): string {
+  const totalSec = sumOf(events.map(({ durationSec }) => durationSec));
   return `${t('terms.events', { count: events.length })} · ${duration(totalSec)}`;
 }
 

@@ -21,7 +21,7 @@ export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** Lets the reads, writes and renders that follow an action finish. */
 export async function settle() {
-  for (let turn = 0; turn < 5; turn++) await wait(1);
+  for (let turn = 0; turn < 8; turn++) await wait(1);
 }
 
 /** The whole app on the phone's real adapters. */
