@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import type { BrowserContext } from '@playwright/test';
 import { extractText } from 'unpdf';
 
@@ -5,6 +6,18 @@ export const PAPERS = {
   A4: { width: 794, height: 1123 },
   'iOS’s A4': { width: 744, height: 1052 },
 };
+
+// Every phone has Korean and emoji fonts, but not every computer does. These fill in, under the
+// last two names in the report's font list.
+const SPARE_FONTS = Object.entries({
+  'Noto Sans KR': 'assets/fonts/Pretendard-Regular.otf',
+  'Malgun Gothic': 'node_modules/@fontsource/noto-emoji/files/noto-emoji-emoji-400-normal.woff2',
+})
+  .map(
+    ([name, path]) =>
+      `@font-face{font-family:"${name}";src:url(data:;base64,${readFileSync(path, 'base64')})}`,
+  )
+  .join('');
 
 /** Runs in the page: whatever is drawn outside its page's body, or over its neighbour. */
 function findSpills() {
@@ -22,7 +35,8 @@ export async function print(context: BrowserContext, html: string, paper = PAPER
   const page = await context.newPage();
   await page.setViewportSize(paper);
   await page.emulateMedia({ media: 'print' });
-  await page.setContent(html);
+  await page.setContent(`${html}<style>${SPARE_FONTS}</style>`);
+  await page.evaluate(() => document.fonts.ready);
   const spills = await page.evaluate(findSpills);
   const { text } = await extractText(
     new Uint8Array(await page.pdf({ ...paper, printBackground: true })),
