@@ -16,8 +16,6 @@ export interface WrittenBackup {
   unreadable: number;
 }
 
-const toJson = (value: unknown): string => JSON.stringify(value);
-
 export async function writeBackup(
   repository: Repository,
   files: Files,
@@ -47,11 +45,11 @@ export async function writeBackup(
       append(text);
     };
     const label = { format: BACKUP_FORMAT, version: BACKUP_VERSION, exportedAt };
-    write(`${toJson({ ...label, disputes }).slice(0, -1)},"events":[\n`);
+    write(`${JSON.stringify({ ...label, disputes }).slice(0, -1)},"events":[\n`);
     await inBatches(events, pacer(stageOf(job, 0.3, 1)), (batch, start) =>
-      write((start > 0 ? ',\n' : '') + batch.map(toJson).join(',\n')),
+      write((start > 0 ? ',\n' : '') + batch.map((event) => JSON.stringify(event)).join(',\n')),
     );
-    write(`\n],${toJson({ steps, settings }).slice(1)}\n`);
+    write(`\n],${JSON.stringify({ steps, settings }).slice(1)}\n`);
   });
   return { file, exportedAt, unreadable };
 }

@@ -39,6 +39,9 @@ export const approx = (db: number | null, none: string = '–'): string =>
 /** "+3" or "−2.5" */
 export const signed = (value: number): string =>
   `${value < 0 ? '−' : value > 0 ? '+' : ''}${Math.abs(value)}`;
+/** A total, rounded. Null under a minute, which is never shown as 0. */
+export const wholeMinutes = (seconds: number): number | null =>
+  seconds < 60 ? null : Math.round(seconds / 60);
 export const twoDigits = (value: number): string => String(value).padStart(2, '0');
 /** "22:00". The hour 24 stays "24:00", and 25 is "01:00". */
 export const hourLabel = (hour: number): string => `${twoDigits(hour > 24 ? hour - 24 : hour)}:00`;
@@ -75,10 +78,10 @@ function createWording(language: Language): Wording {
       if (total % 60 > 0 || total === 0) parts.push((total % 60) + unit.seconds);
       return parts.join(separator);
     },
-    minutes: (seconds) =>
-      seconds < 60
-        ? t('terms.underMinute')
-        : t('terms.minutes', { count: Math.round(seconds / 60) }),
+    minutes: (seconds) => {
+      const count = wholeMinutes(seconds);
+      return count === null ? t('terms.underMinute') : t('terms.minutes', { count });
+    },
     type: (key) => type[key ?? 'none'],
     sentence: ({ startHour, percent, lean }) =>
       t(`terms.pattern.${lean ?? 'plain'}`, {

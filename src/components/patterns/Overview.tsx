@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import type { Figures } from '@/domain/figures';
 import { useWording } from '@/hooks/useWording';
-import { approx } from '@/i18n/wording';
+import { approx, wholeMinutes } from '@/i18n/wording';
 import { Card } from '../ui/Card';
 import { FigureTile } from '../ui/FigureTile';
 import { Row } from '../ui/Layout';
@@ -11,6 +11,7 @@ import { Text } from '../ui/Text';
 export const Overview = memo(function Overview({ figures }: { figures: Figures }): ReactNode {
   const { t, number, sentence } = useWording();
   const { pattern, totalSec, medianPeakDb } = figures;
+  const minutes = wholeMinutes(totalSec);
   return (
     <>
       {pattern && (
@@ -28,7 +29,7 @@ export const Overview = memo(function Overview({ figures }: { figures: Figures }
         <FigureTile
           tone="amber"
           label={t('patterns.minutes')}
-          value={totalSec < 60 ? '<1' : number(Math.round(totalSec / 60))}
+          value={minutes === null ? '<1' : number(minutes)}
         />
         <FigureTile
           tone="red"
