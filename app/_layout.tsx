@@ -9,7 +9,7 @@ import { goBack } from '@/lib/navigation';
 import { stackOptions } from '@/theme/navigation';
 import { useTheme } from '@/theme/theme';
 
-export { Crash as ErrorBoundary } from '@/components/shell/Crash';
+export { CrashPage as ErrorBoundary } from '@/components/shell/CrashPage';
 
 /** Mounted only once settings have loaded, so its guard never sees the defaults. */
 function Routes(): ReactNode {

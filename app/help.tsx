@@ -3,7 +3,7 @@ import { Page } from '@/components/common/Page';
 import { CenterCard } from '@/components/help/CenterCard';
 import { ProcessCards } from '@/components/help/ProcessCards';
 
-export default function HelpScreen(): ReactNode {
+export default function HelpRoute(): ReactNode {
   return (
     <Page>
       <CenterCard />

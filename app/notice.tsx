@@ -4,7 +4,7 @@ import { FirstLaunch } from '@/components/notice/FirstLaunch';
 import { NoticePoints } from '@/components/notice/NoticePoints';
 import { useSettings } from '@/hooks/queries/useSettings';
 
-export default function NoticeScreen(): ReactNode {
+export default function NoticeRoute(): ReactNode {
   const [isFirstLaunch] = useState(useSettings().disclaimerAcceptedAt === null);
   if (isFirstLaunch) return <FirstLaunch />;
   return (

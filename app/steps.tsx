@@ -2,6 +2,6 @@ import type { ReactNode } from 'react';
 import { WithRecords } from '@/components/common/WithRecords';
 import { StepList } from '@/components/steps/StepList';
 
-export default function StepsScreen(): ReactNode {
+export default function StepsRoute(): ReactNode {
   return <WithRecords firstSpan="today" view={StepList} />;
 }

@@ -2,6 +2,6 @@ import type { ReactNode } from 'react';
 import { WithRecords } from '@/components/common/WithRecords';
 import { Patterns } from '@/components/patterns/Patterns';
 
-export default function PatternsScreen(): ReactNode {
+export default function PatternsRoute(): ReactNode {
   return <WithRecords firstSpan="month" view={Patterns} />;
 }

@@ -5,7 +5,7 @@ import { CaptureNotices } from '@/components/capture/CaptureNotices';
 import { DisputeBar } from '@/components/capture/DisputeBar';
 import { Page } from '@/components/common/Page';
 
-export default function RecordScreen(): ReactNode {
+export default function RecordRoute(): ReactNode {
   return (
     <>
       <Page inTab>

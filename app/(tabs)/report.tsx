@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { WithRecords } from '@/components/common/WithRecords';
-import { ReportDesk } from '@/components/report/ReportDesk';
+import { ReportPage } from '@/components/report/ReportPage';
 
-export default function ReportScreen(): ReactNode {
-  return <WithRecords firstSpan="month" view={ReportDesk} />;
+export default function ReportRoute(): ReactNode {
+  return <WithRecords firstSpan="month" view={ReportPage} />;
 }

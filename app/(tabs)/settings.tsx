@@ -9,7 +9,7 @@ import { DisplayCard } from '@/components/settings/DisplayCard';
 import { Card } from '@/components/ui/Card';
 import { useWording } from '@/hooks/useWording';
 
-export default function SettingsScreen(): ReactNode {
+export default function SettingsRoute(): ReactNode {
   const { t } = useWording();
   return (
     <Page inTab>

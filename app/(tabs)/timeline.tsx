@@ -2,6 +2,6 @@ import type { ReactNode } from 'react';
 import { WithRecords } from '@/components/common/WithRecords';
 import { Timeline } from '@/components/timeline/Timeline';
 
-export default function TimelineScreen(): ReactNode {
+export default function TimelineRoute(): ReactNode {
   return <WithRecords firstSpan="today" view={Timeline} />;
 }

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Gone } from '@/components/common/Gone';
+import { RecordNotFound } from '@/components/common/RecordNotFound';
 import { DisputeForm } from '@/components/disputes/DisputeForm';
 import { useDisputes } from '@/hooks/queries/useDisputes';
 import { useLastKnown } from '@/hooks/useLastKnown';
 
-export default function EditDisputeScreen(): ReactNode {
+export default function EditDisputeRoute(): ReactNode {
   const params = useLocalSearchParams<{ id: string }>();
   const dispute = useLastKnown(useDisputes().disputes.find(({ id }) => id === params.id));
-  return dispute ? <DisputeForm dispute={dispute} /> : <Gone />;
+  return dispute ? <DisputeForm dispute={dispute} /> : <RecordNotFound />;
 }

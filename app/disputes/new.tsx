@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { DisputeForm } from '@/components/disputes/DisputeForm';
 
-export default function NewDisputeScreen(): ReactNode {
+export default function NewDisputeRoute(): ReactNode {
   return <DisputeForm />;
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Gone } from '@/components/common/Gone';
-import { Waiting } from '@/components/common/Placard';
+import { RecordNotFound } from '@/components/common/RecordNotFound';
+import { Spinner } from '@/components/common/StatusMessage';
 import { WithRecords, type RecordsProps } from '@/components/common/WithRecords';
 import { EventForm } from '@/components/events/EventForm';
 import { useLastKnown } from '@/hooks/useLastKnown';
@@ -10,9 +10,9 @@ function EventDetail({ records: { dispute, log } }: RecordsProps): ReactNode {
   const params = useLocalSearchParams<{ id: string }>();
   const event = useLastKnown(log.events.findLast(({ id }) => id === params.id));
   if (event) return <EventForm dispute={dispute} event={event} />;
-  return log.since === null ? <Gone /> : <Waiting />;
+  return log.since === null ? <RecordNotFound /> : <Spinner />;
 }
 
-export default function EventScreen(): ReactNode {
+export default function EventRoute(): ReactNode {
   return <WithRecords firstSpan="today" view={EventDetail} />;
 }

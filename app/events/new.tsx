@@ -3,7 +3,7 @@ import { DisputeNeeded } from '@/components/disputes/DisputeNeeded';
 import { EventForm } from '@/components/events/EventForm';
 import { useActiveDispute } from '@/hooks/queries/useDisputes';
 
-export default function NewEventScreen(): ReactNode {
+export default function NewEventRoute(): ReactNode {
   const dispute = useActiveDispute();
   return dispute?.status === 'active' ? <EventForm dispute={dispute} /> : <DisputeNeeded />;
 }

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { PickedFile } from '@/device/files';
+import { withErrorCode } from '@/domain/appError';
 import { disputeSchema } from '@/domain/dispute';
 import { eventSchema } from '@/domain/event';
-import { failingAs } from '@/domain/fault';
 import { timestampSchema } from '@/domain/localTime';
 import { stepSchema } from '@/domain/step';
 import { inBatches, pacer, type Job } from '@/lib/job';
@@ -14,7 +14,7 @@ import {
   portableSettingsSchema,
   type Backup,
 } from './format';
-import { Refusal, type Flaw, type RecordKind } from './refusal';
+import { InvalidBackupError, type InvalidField, type RecordKind } from './invalidBackup';
 
 const BOM_BYTES = 3;
 
@@ -28,16 +28,16 @@ const envelopeSchema = z.object({
   settings: portableSettingsSchema.nullish(),
 });
 
-function check<T>(schema: z.ZodType<T>, value: unknown, record?: Flaw['record']): T {
+function check<T>(schema: z.ZodType<T>, value: unknown, record?: InvalidField['record']): T {
   const result = schema.safeParse(value, { reportInput: true });
-  if (!result.success) throw new Refusal({ record, issue: result.error.issues[0] });
+  if (!result.success) throw new InvalidBackupError({ record, issue: result.error.issues[0] });
   return result.data;
 }
 
 function openEnvelope(fileText: string, size: number): z.infer<typeof envelopeSchema> {
   // This also drops a byte-order mark.
   const text = fileText.trim();
-  if (text === '') throw new Refusal('empty');
+  if (text === '') throw new InvalidBackupError('empty');
   const value = parseJson(text);
   const label = labelSchema.safeParse(value).data;
   if (!label) {
@@ -45,22 +45,24 @@ function openEnvelope(fileText: string, size: number): z.infer<typeof envelopeSc
       text.includes(BACKUP_FORMAT) ||
       text.includes('"disputes"') ||
       `{"format":"${BACKUP_FORMAT}`.startsWith(text);
-    throw new Refusal(value === undefined && text[0] === '{' && wasOurs ? 'cutOff' : 'foreign');
+    throw new InvalidBackupError(
+      value === undefined && text[0] === '{' && wasOurs ? 'cutOff' : 'foreign',
+    );
   }
-  if (label.version > BACKUP_VERSION) throw new Refusal('newer');
+  if (label.version > BACKUP_VERSION) throw new InvalidBackupError('newer');
   // A byte that is not UTF-8 arrives as this three-byte character, and would garble a memo.
   if (text.includes('\ufffd') && ![0, BOM_BYTES].includes(size - byteLength(fileText)))
-    throw new Refusal('encoding');
+    throw new InvalidBackupError('encoding');
   return check(envelopeSchema, value);
 }
 
-/** Checks the whole file. Rejects with a `Refusal` that names the first thing wrong. */
+/** Checks the whole file. Rejects with a `InvalidBackupError` that names the first thing wrong. */
 export async function readBackup(
   file: Omit<PickedFile, 'release'>,
   job: Job = {},
 ): Promise<Backup> {
-  if (file.size > MAX_BACKUP_BYTES) throw new Refusal('tooLarge');
-  const envelope = openEnvelope(await failingAs('fileRead', () => file.text()), file.size);
+  if (file.size > MAX_BACKUP_BYTES) throw new InvalidBackupError('tooLarge');
+  const envelope = openEnvelope(await withErrorCode('fileRead', () => file.text()), file.size);
 
   async function checkAll<T>(kind: RecordKind, schema: z.ZodType<T>): Promise<T[]> {
     const records: T[] = [];
@@ -85,7 +87,7 @@ export async function readBackup(
   for (const kind of ['events', 'steps'] as const) {
     const index = backup[kind].findIndex(({ disputeId }) => !disputeIds.has(disputeId));
     if (index < 0) continue;
-    throw new Refusal({
+    throw new InvalidBackupError({
       record: { kind, number: index + 1 },
       issue: { code: 'custom', path: ['disputeId'], message: 'unknownDispute' },
     });

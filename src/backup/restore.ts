@@ -1,6 +1,6 @@
+import { AppError } from '@/domain/appError';
 import type { Dispute } from '@/domain/dispute';
 import type { NoiseEvent } from '@/domain/event';
-import { Fault } from '@/domain/fault';
 import { instantOf, type Timestamp } from '@/domain/localTime';
 import type { StoredRecord } from '@/domain/record';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
@@ -8,7 +8,7 @@ import { MAX_STEPS, type Step } from '@/domain/step';
 import { inBatches, pacer, stageOf, type Job, type Pace } from '@/lib/job';
 import type { Repository } from '@/storage/repository';
 import type { Backup } from './format';
-import type { RecordKind } from './refusal';
+import type { RecordKind } from './invalidBackup';
 
 export interface Tally {
   added: number;
@@ -109,7 +109,7 @@ export async function planRestore(
       events: await winnersOf(log.events, events.get(disputeId) ?? [], pace),
       steps: await winnersOf(storedSteps, steps.get(disputeId) ?? [], pace),
     };
-    if (storedSteps.length + merge.steps.added > MAX_STEPS) throw new Fault('tooManySteps');
+    if (storedSteps.length + merge.steps.added > MAX_STEPS) throw new AppError('tooManySteps');
     merges.push(merge);
   }
   const settings = settingsFrom(backup, await repository.loadSettings(), disputes);

@@ -1,7 +1,7 @@
 import type { Files, LocalFile } from '@/device/files';
 import { writeFile } from '@/device/writeFile';
+import { AppError } from '@/domain/appError';
 import type { NoiseEvent } from '@/domain/event';
-import { Fault } from '@/domain/fault';
 import { dateOf, timestampNow, type Timestamp } from '@/domain/localTime';
 import type { Step } from '@/domain/step';
 import { inBatches, pacer, stageOf, type Job } from '@/lib/job';
@@ -41,7 +41,7 @@ export async function writeBackup(
     const write = (text: string): void => {
       bytes += byteLength(text);
       // Better refused now than on the new phone.
-      if (bytes > MAX_BACKUP_BYTES) throw new Fault('backupTooLarge');
+      if (bytes > MAX_BACKUP_BYTES) throw new AppError('backupTooLarge');
       append(text);
     };
     const label = { format: BACKUP_FORMAT, version: BACKUP_VERSION, exportedAt };

@@ -1,4 +1,4 @@
-import { failingAs } from '@/domain/fault';
+import { withErrorCode } from '@/domain/appError';
 import type { Files, LocalFile } from './files';
 
 /** Writes a text file piece by piece. A failed or cancelled one leaves nothing behind. */
@@ -7,7 +7,7 @@ export function writeFile(
   { name, mimeType }: Omit<LocalFile, 'uri'>,
   fill: (write: (text: string) => void) => Promise<void>,
 ): Promise<LocalFile> {
-  return failingAs('fileWrite', async () => {
+  return withErrorCode('fileWrite', async () => {
     const writer = files.create(name, mimeType);
     try {
       await fill((text) => writer.write(text));

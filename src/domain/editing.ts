@@ -27,12 +27,12 @@ export const DURATION_UNITS = ['hours', 'minutes', 'seconds'] as const;
 
 export type EventFields = Timing & EventDetails;
 
-const typedSchema = detailsSchema.extend({
+const formValuesSchema = detailsSchema.extend({
   date: dateKeySchema,
   clock: z.string(),
   duration: z.record(z.enum(DURATION_UNITS), z.string()),
 });
-export type TypedEvent = z.input<typeof typedSchema>;
+export type EventFormValues = z.input<typeof formValuesSchema>;
 
 export function newEvent(
   id: string,
@@ -56,7 +56,7 @@ export const earliestDateOf = ({ startDate }: Dispute): DateKey =>
   shiftDate(startDate, -DAYS_BEFORE_START);
 
 /** What the form starts with: the event, or a minute of noise just now. */
-export function toTypedEvent(event?: NoiseEvent): TypedEvent {
+export function toFormValues(event?: NoiseEvent): EventFormValues {
   const { startedAt = timestampNow(), durationSec = 60 } = event ?? {};
   return {
     type: event?.type ?? null,
@@ -73,7 +73,7 @@ export function toTypedEvent(event?: NoiseEvent): TypedEvent {
 }
 
 /** NaN unless each part is blank or a number from zero up. */
-function typedSeconds(duration: TypedEvent['duration']): number {
+function typedSeconds(duration: EventFormValues['duration']): number {
   const parts = DURATION_UNITS.map((unit) => {
     const amount = readTypedNumber(duration[unit].trim() || '0');
     return amount < 0 ? NaN : amount * SECONDS_IN[unit];
@@ -85,9 +85,9 @@ function typedSeconds(duration: TypedEvent['duration']): number {
 export function eventFormSchema(
   dispute: Dispute,
   event?: NoiseEvent,
-): z.ZodType<EventFields, TypedEvent> {
-  return typedSchema.transform(({ date, clock, duration, ...details }, context) => {
-    const refuse = (field: keyof TypedEvent, message: string): void =>
+): z.ZodType<EventFields, EventFormValues> {
+  return formValuesSchema.transform(({ date, clock, duration, ...details }, context) => {
+    const refuse = (field: keyof EventFormValues, message: string): void =>
       context.addIssue({ code: 'custom', path: [field], message });
 
     const startedAt = event

@@ -1,10 +1,10 @@
-import { Fault } from '@/domain/fault';
+import { AppError } from '@/domain/appError';
 import { MAX_STEPS } from '@/domain/step';
 import { invalid } from './en/common';
 import type { Wording } from './wording';
 
 export function describeError(error: unknown, { t }: Wording): string {
-  return t(`faults.${error instanceof Fault ? error.code : 'unknown'}`, { steps: MAX_STEPS });
+  return t(`errors.${error instanceof AppError ? error.code : 'unknown'}`, { steps: MAX_STEPS });
 }
 
 const isRule = (message: string): message is keyof typeof invalid => message in invalid;

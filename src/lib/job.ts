@@ -1,4 +1,4 @@
-import { Fault } from '@/domain/fault';
+import { AppError } from '@/domain/appError';
 
 const SLICE_MS = 12;
 const BATCH = 200;
@@ -13,7 +13,7 @@ export interface Job {
 export type Pace = (fraction: number) => Promise<void>;
 
 export function throwIfCancelled({ signal }: Job): void {
-  if (signal?.aborted) throw new Fault('cancelled');
+  if (signal?.aborted) throw new AppError('cancelled');
 }
 
 /**

@@ -21,7 +21,7 @@ export interface RecentWindow {
 
 /**
  * The on-device store. Each save adds or replaces by id, so it is safe to retry, and has lasted
- * once it resolves. Failures reject with a `Fault`.
+ * once it resolves. Failures reject with an `AppError`.
  */
 export interface Repository {
   loadSettings(): Promise<Settings>;

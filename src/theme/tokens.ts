@@ -12,7 +12,7 @@ export const size = {
   icon: 24,
   badge: 40,
   tile: 64,
-  emblem: 80,
+  largeIconCircle: 80,
   addButton: 56,
   tabBar: 60,
   captureButton: 180,

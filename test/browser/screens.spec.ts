@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './support/app';
-import { tourEmpty, tourFiling, tourLogging } from './support/tour';
+import * as tours from './tours';
 
 const SIZES = [
   { width: 390, height: 844 },
@@ -19,14 +19,15 @@ for (const setting of folder ? ALL : [ALL[0], ALL.at(-1)]) {
   test.describe(label, () => {
     test.use(setting);
 
-    for (const tour of [tourEmpty, tourLogging, tourFiling]) {
+    for (const tour of Object.values(tours)) {
       test(`axe finds nothing serious, and no key shows, on ${tour.name}`, async ({
         app,
         page,
       }) => {
         test.slow();
         let stop = 10;
-        await tour(app, async (name) => {
+        await tour(app, async (name, scrollTo) => {
+          if (scrollTo) await app.text(scrollTo).evaluate((element) => element.scrollIntoView());
           // Contrast is judged once fades have ended.
           await page.waitForTimeout(400);
           if (folder)

@@ -1,5 +1,5 @@
+import { AppError } from '@/domain/appError';
 import { compareEvents } from '@/domain/event';
-import { Fault } from '@/domain/fault';
 import { DEFAULT_SETTINGS, settingsSchema } from '@/domain/settings';
 import { compareSteps } from '@/domain/step';
 import type { Repository } from '@/storage/repository';
@@ -14,7 +14,7 @@ export function memoryRepository({ disputes = [], events = [], steps = [], setti
   const write =
     (change) =>
     async (...input) => {
-      if (repository.failsOnSave) throw new Fault('storeWrite');
+      if (repository.failsOnSave) throw new AppError('storeWrite');
       return change(...input);
     };
 

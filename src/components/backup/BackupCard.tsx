@@ -2,21 +2,21 @@ import { useRef, useState, type ReactNode } from 'react';
 import { writeBackup } from '@/backup/writeBackup';
 import type { Timestamp } from '@/domain/localTime';
 import type { Settings } from '@/domain/settings';
-import type { MakeFiles } from '@/hooks/export/useShareFlow';
+import { useCountNewerThan } from '@/hooks/backup/useCountNewerThan';
 import { useSaveSettings } from '@/hooks/mutations/useSettingsWrites';
 import { useDisputes } from '@/hooks/queries/useDisputes';
-import { useCountNewerThan } from '@/hooks/queries/useLog';
 import { useSettings } from '@/hooks/queries/useSettings';
+import type { MakeFiles } from '@/hooks/useShareFlow';
 import { useWording } from '@/hooks/useWording';
 import { useServices } from '@/services/services';
-import { Unreadable } from '../common/ReadFailure';
+import { UnreadableBanner } from '../common/ReadFailure';
 import { ShareDialog } from '../common/ShareDialog';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Emblem } from '../ui/Emblem';
+import { IconCircle } from '../ui/IconCircle';
 import { Row } from '../ui/Layout';
-import { Caption } from '../ui/ListItem';
+import { TitleAndDetail } from '../ui/ListItem';
 import { Text } from '../ui/Text';
 import { RestoreButton } from './RestoreButton';
 
@@ -52,14 +52,14 @@ export function BackupCard(): ReactNode {
   return (
     <Card title={t('backup.title')}>
       <Row gap="md">
-        <Emblem icon="archive-outline" tone={lastBackupAt && newer === 0 ? 'green' : 'amber'} />
+        <IconCircle icon="archive-outline" tone={lastBackupAt && newer === 0 ? 'green' : 'amber'} />
         {lastBackupAt ? (
-          <Caption
+          <TitleAndDetail
             title={t('backup.last', { at: dateTime(lastBackupAt) })}
             detail={newer === undefined ? t('state.loading') : newerText}
           />
         ) : (
-          <Caption title={t('backup.never')} />
+          <TitleAndDetail title={t('backup.never')} />
         )}
       </Row>
       {before && (
@@ -69,7 +69,7 @@ export function BackupCard(): ReactNode {
           actions={[{ title: t('backup.notKept'), onPress: takeBack }]}
         />
       )}
-      <Unreadable count={leftOut} />
+      <UnreadableBanner count={leftOut} />
       <Text variant="note" color="secondary">
         {`${t('backup.help')} ${t('backup.readable')}`}
       </Text>

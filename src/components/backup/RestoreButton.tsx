@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { describeRefusal, Refusal } from '@/backup/refusal';
+import { describeInvalidBackup, InvalidBackupError } from '@/backup/invalidBackup';
 import { tallyOf, type RestorePlan } from '@/backup/restore';
-import { useRestoreFlow } from '@/hooks/export/useRestoreFlow';
+import { useRestoreFlow } from '@/hooks/backup/useRestoreFlow';
 import { useWording } from '@/hooks/useWording';
 import { describeError } from '@/i18n/errors';
 import { useIsMeasuring } from '@/stores/capture.store';
@@ -62,7 +62,9 @@ export function RestoreButton({ onRestored }: { onRestored?: () => void }): Reac
           <Banner
             tone="red"
             text={
-              error instanceof Refusal ? describeRefusal(error, words) : describeError(error, words)
+              error instanceof InvalidBackupError
+                ? describeInvalidBackup(error, words)
+                : describeError(error, words)
             }
           />
           <Text color="secondary">{t(plan ? 'restore.runAgain' : 'restore.unchanged')}</Text>

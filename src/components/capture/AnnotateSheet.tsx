@@ -5,19 +5,19 @@ import { useKeepMeasuring } from '@/hooks/capture/useKeepMeasuring';
 import { useWording } from '@/hooks/useWording';
 import { closeDraft, outcomeOf, putDraft, useOpenDraft, type Draft } from '@/stores/drafts.store';
 import { DiscardDialog } from '../common/Confirm';
-import { Failure } from '../common/Failure';
+import { ErrorBanner } from '../common/ErrorBanner';
 import { DetailsFields } from '../events/DetailsFields';
 import { readingText } from '../events/readingText';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
-import { Caption } from '../ui/ListItem';
+import { TitleAndDetail } from '../ui/ListItem';
 import { Sheet } from '../ui/Overlay';
 
 function DraftSheet({ draft }: { draft: Draft }): ReactNode {
   const words = useWording();
   const { t } = words;
   const keepMeasuring = useKeepMeasuring();
-  const { save, putDown, isSaving } = useDraftSaving();
+  const { save, flushDrafts, isSaving } = useDraftSaving();
   const [isAsking, setAsking] = useState(false);
   const { event, changes, isStored, error } = draft;
   const outcome = outcomeOf(draft);
@@ -28,7 +28,7 @@ function DraftSheet({ draft }: { draft: Draft }): ReactNode {
   return (
     <Sheet
       title={t(`sheet.${outcome}`)}
-      onDismiss={putDown}
+      onDismiss={flushDrafts}
       above={
         isAsking && (
           <DiscardDialog
@@ -53,12 +53,12 @@ function DraftSheet({ draft }: { draft: Draft }): ReactNode {
       ]}
     >
       <Row>
-        <Caption
+        <TitleAndDetail
           title={`${clockOf(event.startedAt)} · ${words.duration(event.durationSec)}`}
           detail={readingText(event, words)}
         />
       </Row>
-      <Failure error={error} />
+      <ErrorBanner error={error} />
       {outcome === 'limit' && (
         <Button title={t('sheet.keepMeasuring')} icon="mic" onPress={keepMeasuring} />
       )}

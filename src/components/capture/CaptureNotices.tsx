@@ -9,7 +9,7 @@ import { bestEffort } from '@/lib/bestEffort';
 import { useServices } from '@/services/services';
 import { useCaptureStore } from '@/stores/capture.store';
 import { openDraft, useDraftsStore } from '@/stores/drafts.store';
-import { Unreadable } from '../common/ReadFailure';
+import { UnreadableBanner } from '../common/ReadFailure';
 import { Banner } from '../ui/Banner';
 
 function MicrophoneNotice(): ReactNode {
@@ -57,7 +57,7 @@ export function CaptureNotices(): ReactNode {
   const parked = useDraftsStore(({ drafts }) => drafts.find(({ isParked }) => isParked)?.event);
   return (
     <>
-      <Unreadable count={unreadable} of="unreadableDisputes" />
+      <UnreadableBanner count={unreadable} of="unreadableDisputes" />
       {isOpen && <MicrophoneNotice />}
       {parked && (
         <Banner

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCapture } from '@/hooks/capture/useCapture';
+import { useFlushDrafts } from '@/hooks/capture/useFlushDrafts';
 import { useKeepMeasuring } from '@/hooks/capture/useKeepMeasuring';
-import { usePutDown } from '@/hooks/capture/usePutDown';
 import { useShortcuts } from '@/hooks/capture/useShortcuts';
 import { useWording } from '@/hooks/useWording';
 import { showRecord } from '@/lib/navigation';
@@ -42,7 +42,7 @@ function Strip({ tone, icon, action, children }: StripProps): ReactNode {
  * stale inside one.
  */
 export function CaptureStrip({ isOnRecord }: { isOnRecord: boolean }): ReactNode {
-  usePutDown();
+  useFlushDrafts();
   useShortcuts();
   const { t } = useWording();
   const { stop } = useCapture();

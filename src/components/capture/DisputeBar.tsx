@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useActiveDispute } from '@/hooks/queries/useDisputes';
-import { useTodayCount } from '@/hooks/queries/useLog';
+import { useTodayCount } from '@/hooks/queries/useTodayCount';
 import { useOnAppState } from '@/hooks/useOnAppState';
 import { useWording } from '@/hooks/useWording';
 import { useIsMeasuring } from '@/stores/capture.store';

@@ -4,7 +4,7 @@ import { useWording } from '@/hooks/useWording';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Overlay';
 import { Text } from '../ui/Text';
-import { Failure } from './Failure';
+import { ErrorBanner } from './ErrorBanner';
 
 interface DiscardDialogProps {
   title?: string;
@@ -56,7 +56,7 @@ export function DeleteDialog<T>(props: Deletion<T> & { onCancel: () => void }): 
       ]}
     >
       <Text color="secondary">{[help, t('state.permanent')].filter(Boolean).join(' ')}</Text>
-      <Failure error={write.error} />
+      <ErrorBanner error={write.error} />
     </Dialog>
   );
 }

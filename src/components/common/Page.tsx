@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme/theme';
 import { space } from '@/theme/tokens';
 import { Button, type ButtonProps } from '../ui/Button';
+import { FormScrollView } from '../ui/FormScrollView';
 import { Column, Row } from '../ui/Layout';
-import { Scroller } from '../ui/Scroller';
 
 interface PageProps {
   /** The screen's main actions, held at the bottom and above the keyboard. */
@@ -55,9 +55,9 @@ export function Page({
 }: PageProps & { submitCount?: number }): ReactNode {
   return (
     <FixedPage {...page}>
-      <Scroller submitCount={submitCount} contentContainerStyle={styles.content}>
+      <FormScrollView submitCount={submitCount} contentContainerStyle={styles.content}>
         {children}
-      </Scroller>
+      </FormScrollView>
     </FixedPage>
   );
 }

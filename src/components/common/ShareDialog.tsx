@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useShareFlow, type MakeFiles } from '@/hooks/export/useShareFlow';
+import { useShareFlow, type MakeFiles } from '@/hooks/useShareFlow';
 import { useWording } from '@/hooks/useWording';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Overlay';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
-import { Failure } from './Failure';
+import { ErrorBanner } from './ErrorBanner';
 
 interface ShareDialogProps {
   make: MakeFiles;
@@ -40,7 +40,7 @@ export function ShareDialog({
         actions={[{ title: t('action.done'), onPress: onClose }]}
       >
         <Text color="secondary">{t('share.partsHelp')}</Text>
-        <Failure error={error} />
+        <ErrorBanner error={error} />
         {parts.map((file, index) => (
           <Button
             key={file.name}
@@ -67,7 +67,7 @@ export function ShareDialog({
         onDismiss={onClose}
         actions={[cancel, { title: t('action.retry'), onPress: begin }]}
       >
-        <Failure error={error} />
+        <ErrorBanner error={error} />
       </Dialog>
     );
   }

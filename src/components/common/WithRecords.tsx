@@ -3,10 +3,10 @@ import type { Dispute } from '@/domain/dispute';
 import type { LogSpan } from '@/hooks/queries/queryClient';
 import { useActiveDispute } from '@/hooks/queries/useDisputes';
 import { useDisputeRecords, type DisputeRecords } from '@/hooks/queries/useLog';
-import { useSettled } from '@/hooks/useSettled';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { DisputeNeeded } from '../disputes/DisputeNeeded';
-import { Waiting } from './Placard';
 import { ReadFailure } from './ReadFailure';
+import { Spinner } from './StatusMessage';
 
 /** The rest of a long log is read only after the view has had time to draw. */
 const FIRST_DRAW_MS = 200;
@@ -32,7 +32,7 @@ function Loader({ dispute, firstSpan, view }: WithRecordsProps & { dispute: Disp
   const [wantsWhole, setWantsWhole] = useState(false);
   const { records, error } = useDisputeRecords(dispute, firstSpan, wantsWhole);
   // A tab switch or a saved noise shows at once, ahead of the work that a long log brings.
-  const settled = useSettled(records ?? null, null);
+  const settled = useAfterPaint(records ?? null, null);
   const isShown = settled !== null;
   useEffect(() => {
     if (!isShown) return undefined;
@@ -41,7 +41,7 @@ function Loader({ dispute, firstSpan, view }: WithRecordsProps & { dispute: Disp
   }, [isShown]);
 
   if (error) return <ReadFailure error={error} />;
-  return settled ? <Shown view={view} records={settled} /> : <Waiting />;
+  return settled ? <Shown view={view} records={settled} /> : <Spinner />;
 }
 
 /** Shows a view of the selected dispute's records, or why it can't yet. */

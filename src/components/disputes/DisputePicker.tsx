@@ -5,14 +5,14 @@ import { useSaveSettings } from '@/hooks/mutations/useSettingsWrites';
 import { useActiveDispute, useDisputes } from '@/hooks/queries/useDisputes';
 import { useWording } from '@/hooks/useWording';
 import { useIsMeasuring } from '@/stores/capture.store';
-import { Failure } from '../common/Failure';
-import { Unreadable } from '../common/ReadFailure';
+import { ErrorBanner } from '../common/ErrorBanner';
+import { UnreadableBanner } from '../common/ReadFailure';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Layout';
-import { Caption } from '../ui/ListItem';
+import { TitleAndDetail } from '../ui/ListItem';
 import { Touchable } from '../ui/Touchable';
 
 interface DisputePickerProps {
@@ -34,7 +34,7 @@ export function DisputePicker({ onDone }: DisputePickerProps): ReactNode {
   return (
     <>
       {isMeasuring && <Banner tone="accent" icon="lock-closed" text={t('dispute.locked')} />}
-      <Unreadable count={unreadable} of="unreadableDisputes" />
+      <UnreadableBanner count={unreadable} of="unreadableDisputes" />
       {disputes.map(({ id, name, status, startDate }) => (
         <Row key={id}>
           <Touchable
@@ -48,7 +48,7 @@ export function DisputePicker({ onDone }: DisputePickerProps): ReactNode {
               name={id === active?.id ? 'radio-button-on' : 'radio-button-off'}
               color="accent"
             />
-            <Caption
+            <TitleAndDetail
               title={name}
               detail={`${t(`dispute.statuses.${status}`)} · ${t('dispute.since', { date: date(startDate, 'compact') })}`}
             />
@@ -61,7 +61,7 @@ export function DisputePicker({ onDone }: DisputePickerProps): ReactNode {
           />
         </Row>
       ))}
-      <Failure error={saveSettings.error} />
+      <ErrorBanner error={saveSettings.error} />
       <Button
         title={t('dispute.add')}
         variant="secondary"

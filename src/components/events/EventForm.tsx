@@ -8,7 +8,7 @@ import {
   editedEvent,
   eventFormSchema,
   newEvent,
-  toTypedEvent,
+  toFormValues,
 } from '@/domain/editing';
 import { maxDurationOf, type NoiseEvent } from '@/domain/event';
 import { useDeleteEvent, useSaveEvents } from '@/hooks/mutations/useEventWrites';
@@ -36,7 +36,7 @@ export function EventForm({ dispute, event }: EventFormProps): ReactNode {
   const [newId] = useState(() => uuid());
   const { control, handleSubmit, setValues, formState } = useForm({
     resolver: zodResolver(eventFormSchema(dispute, event)),
-    defaultValues: toTypedEvent(event),
+    defaultValues: toFormValues(event),
   });
   const { isDirty } = formState;
   const details = useWatch({ control });

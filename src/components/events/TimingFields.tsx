@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { DURATION_UNITS, type EventFields, type TypedEvent } from '@/domain/editing';
+import { DURATION_UNITS, type EventFields, type EventFormValues } from '@/domain/editing';
 import { MAX_MANUAL_SEC } from '@/domain/event';
 import type { DateKey } from '@/domain/localTime';
 import { useToday } from '@/hooks/useToday';
@@ -13,7 +13,7 @@ import { Column, Row } from '../ui/Layout';
 import { TextField } from '../ui/TextField';
 
 interface TimingFieldsProps {
-  control: Control<TypedEvent, unknown, EventFields>;
+  control: Control<EventFormValues, unknown, EventFields>;
   earliest: DateKey;
   maxSec: number;
   help?: string;

@@ -4,7 +4,7 @@ import { useWording } from '@/hooks/useWording';
 import { Choice } from '../ui/Choice';
 import type { IconName } from '../ui/Icon';
 
-export const TYPE_ICONS: Record<NoiseType, IconName> = {
+export const NOISE_ICONS: Record<NoiseType, IconName> = {
   footsteps: 'footsteps',
   impact: 'hammer',
   furniture: 'bed',
@@ -29,7 +29,7 @@ export function TypeChoice({ value, onChange }: TypeChoiceProps): ReactNode {
       shape="tile"
       options={NOISE_TYPES}
       labelOf={words.type}
-      iconOf={(type) => TYPE_ICONS[type]}
+      iconOf={(type) => NOISE_ICONS[type]}
       value={value}
       onChange={(type) => onChange(type === value ? null : type)}
     />

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useCopy } from '@/hooks/export/useCopy';
+import { useCopy } from '@/hooks/useCopy';
 import { useWording } from '@/hooks/useWording';
 import { mediationCenter } from '@/lib/center';
 import { useServices } from '@/services/services';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useWording } from '@/hooks/useWording';
 import { STEP_ICONS } from '../steps/StepRow';
 import { Card } from '../ui/Card';
-import { Emblem } from '../ui/Emblem';
+import { IconCircle } from '../ui/IconCircle';
 import { Row } from '../ui/Layout';
-import { Caption } from '../ui/ListItem';
+import { TitleAndDetail } from '../ui/ListItem';
 import { Text } from '../ui/Text';
 
 const STAGES = ['office', 'center', 'visit', 'measurement'] as const;
@@ -19,8 +19,8 @@ export function ProcessCards(): ReactNode {
       <Card title={t('help.usual')}>
         {STAGES.map((stage, index) => (
           <Row key={stage} gap="md" top>
-            <Emblem icon={STEP_ICONS[stage]} tone="green" />
-            <Caption
+            <IconCircle icon={STEP_ICONS[stage]} tone="green" />
+            <TitleAndDetail
               title={`${index + 1}. ${t(`help.stages.${stage}.title`)}`}
               detail={t(`help.stages.${stage}.text`)}
             />

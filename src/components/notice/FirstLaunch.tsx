@@ -59,6 +59,6 @@ export function FirstLaunch(): ReactNode {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'center', gap: space.xl, padding: space.lg },
-  logo: { alignSelf: 'center', width: size.emblem, height: size.emblem },
+  logo: { alignSelf: 'center', width: size.largeIconCircle, height: size.largeIconCircle },
   action: { padding: space.lg, paddingTop: space.sm },
 });

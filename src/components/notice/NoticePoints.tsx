@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useWording } from '@/hooks/useWording';
 import { Card } from '../ui/Card';
-import { Emblem } from '../ui/Emblem';
+import { IconCircle } from '../ui/IconCircle';
 import { Column, Row } from '../ui/Layout';
-import { Caption } from '../ui/ListItem';
+import { TitleAndDetail } from '../ui/ListItem';
 
 const POINTS = [
   { key: 'reference', icon: 'speedometer-outline', tone: 'accent' },
@@ -18,8 +18,8 @@ export function NoticePoints(): ReactNode {
       <Column gap="xl">
         {POINTS.map(({ key, icon, tone }) => (
           <Row key={key} gap="md" top>
-            <Emblem icon={icon} tone={tone} />
-            <Caption title={t(`notice.${key}.title`)} detail={t(`notice.${key}.text`)} />
+            <IconCircle icon={icon} tone={tone} />
+            <TitleAndDetail title={t(`notice.${key}.title`)} detail={t(`notice.${key}.text`)} />
           </Row>
         ))}
       </Column>

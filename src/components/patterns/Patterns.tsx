@@ -6,13 +6,13 @@ import { eventsIn } from '@/domain/log';
 import { MIN_PATTERN_EVENTS } from '@/domain/pattern';
 import { DEFAULT_PERIOD, type Period, type PeriodChoice } from '@/domain/period';
 import { weeklyTrend } from '@/domain/trend';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { usePeriod } from '@/hooks/usePeriod';
-import { useSettled } from '@/hooks/useSettled';
 import { useWording } from '@/hooks/useWording';
 import { showRecord } from '@/lib/navigation';
 import { Page } from '../common/Page';
-import { Placard, Waiting } from '../common/Placard';
-import { Unreadable } from '../common/ReadFailure';
+import { UnreadableBanner } from '../common/ReadFailure';
+import { StatusMessage, Spinner } from '../common/StatusMessage';
 import type { RecordsProps } from '../common/WithRecords';
 import { Charts } from './Charts';
 import { Overview } from './Overview';
@@ -37,7 +37,7 @@ const Findings = memo(function Findings({ events, period, onChoose }: FindingsPr
     );
   }
   return (
-    <Placard
+    <StatusMessage
       icon="bar-chart-outline"
       title={t('patterns.tooFew')}
       help={t('patterns.tooFewHelp', { needed: MIN_PATTERN_EVENTS, found: figures.count })}
@@ -55,15 +55,15 @@ export function Patterns({ records }: RecordsProps): ReactNode {
   const [choice, setChoice] = useState(DEFAULT_PERIOD);
   const { period, isLoaded } = usePeriod(choice, records);
   // The chip shows at once; the charts follow.
-  const settled = useSettled(isLoaded ? period : undefined);
+  const settled = useAfterPaint(isLoaded ? period : undefined);
   return (
     <Page inTab>
       <PeriodPicker choice={choice} period={period} steps={steps} onChange={setChoice} />
-      <Unreadable count={log.unreadable} />
+      <UnreadableBanner count={log.unreadable} />
       {settled ? (
         <Findings events={log.events} period={settled} onChoose={setChoice} />
       ) : (
-        <Waiting />
+        <Spinner />
       )}
     </Page>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { usePageCount } from '@/hooks/export/usePageCount';
+import { usePageCount } from '@/hooks/report/usePageCount';
 import { useWording } from '@/hooks/useWording';
 import type { Report } from '@/report/model';
 import { changeReportDraft } from '@/stores/report.store';

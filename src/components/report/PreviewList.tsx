@@ -9,7 +9,7 @@ import { space } from '@/theme/tokens';
 import { DayHeading } from '../timeline/DayHeading';
 import { EventRow } from '../timeline/EventRow';
 import { LogList, type LogListRef } from '../timeline/LogList';
-import { Scroller } from '../ui/Scroller';
+import { FormScrollView } from '../ui/FormScrollView';
 
 const PreviewRow = memo(function PreviewRow({
   event,
@@ -50,7 +50,7 @@ export function PreviewList({ ref, events, report, header }: PreviewListProps): 
       renderItem={renderRow}
       ref={ref}
       ListHeaderComponent={header}
-      renderScrollComponent={Scroller}
+      renderScrollComponent={FormScrollView}
       contentContainerStyle={styles.content}
     />
   );

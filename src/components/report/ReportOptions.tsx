@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { LANGUAGES, REPORTER_LIMIT } from '@/domain/settings';
 import { textLength } from '@/domain/text';
-import type { ReportSetup } from '@/hooks/export/useReport';
 import { useSaveSettings } from '@/hooks/mutations/useSettingsWrites';
+import type { ReportSetup } from '@/hooks/report/useReport';
 import { useWording } from '@/hooks/useWording';
 import { REPORT_LAYOUTS } from '@/report/model';
 import { changeReportDraft, useReportStore } from '@/stores/report.store';
 import { CountedField } from '../common/CountedField';
 import { Choice } from '../ui/Choice';
-import { Fold } from '../ui/Fold';
+import { ExpandableItem } from '../ui/ExpandableItem';
 import { Toggle } from '../ui/Toggle';
 
 export function ReportOptions({ setup }: { setup: ReportSetup }): ReactNode {
@@ -29,7 +29,7 @@ export function ReportOptions({ setup }: { setup: ReportSetup }): ReactNode {
   };
 
   return (
-    <Fold icon="options-outline" title={t('report.options')} detail={chosen.join(' · ')}>
+    <ExpandableItem icon="options-outline" title={t('report.options')} detail={chosen.join(' · ')}>
       <Toggle
         label={t('report.memos')}
         value={includeMemos}
@@ -67,6 +67,6 @@ export function ReportOptions({ setup }: { setup: ReportSetup }): ReactNode {
         value={layout}
         onChange={(option) => changeReportDraft({ layout: option })}
       />
-    </Fold>
+    </ExpandableItem>
   );
 }

@@ -1,20 +1,20 @@
 import { memo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ShownReport } from '@/hooks/export/useReport';
+import type { ShownReport } from '@/hooks/report/useReport';
 import { useWording } from '@/hooks/useWording';
 import type { Report } from '@/report/model';
 import { summaryText } from '@/report/summary';
 import { changeReportDraft, useReportStore } from '@/stores/report.store';
 import { space } from '@/theme/tokens';
-import { Placard, Waiting } from '../common/Placard';
-import { Unreadable } from '../common/ReadFailure';
+import { UnreadableBanner } from '../common/ReadFailure';
+import { StatusMessage, Spinner } from '../common/StatusMessage';
 import { HelpLink } from '../help/HelpLink';
 import { Overview } from '../patterns/Overview';
 import { PeriodPicker } from '../patterns/PeriodPicker';
 import type { LogListRef } from '../timeline/LogList';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
-import { Fold } from '../ui/Fold';
+import { ExpandableItem } from '../ui/ExpandableItem';
 import { Column } from '../ui/Layout';
 import { ListItem } from '../ui/ListItem';
 import { Text } from '../ui/Text';
@@ -59,10 +59,10 @@ export const ReportView = memo(function ReportView(props: ReportViewProps): Reac
         steps={setup.steps}
         onChange={(picked) => changeReportDraft({ choice: picked })}
       />
-      <Unreadable count={unreadable} />
-      {!report && <Waiting />}
+      <UnreadableBanner count={unreadable} />
+      {!report && <Spinner />}
       {report && events.length === 0 && (
-        <Placard
+        <StatusMessage
           icon="document-text-outline"
           title={t('report.empty')}
           help={t('report.emptyHelp')}
@@ -81,13 +81,13 @@ export const ReportView = memo(function ReportView(props: ReportViewProps): Reac
         )}
         <ReportOptions setup={setup} />
         {report && isReady && (
-          <Fold
+          <ExpandableItem
             icon="chatbox-ellipses-outline"
             title={t('report.summaryText')}
             detail={t('report.summaryHelp')}
           >
             <SummaryText report={report} />
-          </Fold>
+          </ExpandableItem>
         )}
         <ListItem
           icon="grid-outline"

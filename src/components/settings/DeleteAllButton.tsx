@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useDeleteAll } from '@/hooks/mutations/useSettingsWrites';
+import { useDeleteAll } from '@/hooks/mutations/useDeleteAll';
 import { useWording } from '@/hooks/useWording';
 import { useIsMeasuring } from '@/stores/capture.store';
 import { Button } from '../ui/Button';

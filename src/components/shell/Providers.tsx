@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { createQueryClient } from '@/hooks/queries/queryClient';
 import { ServicesContext, type Services } from '@/services/services';
-import { Surroundings } from './Surroundings';
+import { PreferencesProvider } from './PreferencesProvider';
 
 interface ProvidersProps {
   services: Services;
@@ -14,7 +14,7 @@ export function Providers({ services, children }: ProvidersProps): ReactNode {
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <Surroundings>{children}</Surroundings>
+        <PreferencesProvider>{children}</PreferencesProvider>
       </QueryClientProvider>
     </ServicesContext>
   );

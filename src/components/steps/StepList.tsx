@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { Step } from '@/domain/step';
 import { useWording } from '@/hooks/useWording';
 import { Page } from '../common/Page';
-import { Placard } from '../common/Placard';
+import { StatusMessage } from '../common/StatusMessage';
 import type { RecordsProps } from '../common/WithRecords';
 import { Text } from '../ui/Text';
 import { StepRow } from './StepRow';
@@ -14,7 +14,7 @@ export function StepList({ records: { dispute, steps } }: RecordsProps): ReactNo
   return (
     <Page actions={[{ title: t('steps.add'), icon: 'add', onPress: () => setSheet({}) }]}>
       {steps.length === 0 ? (
-        <Placard icon="flag-outline" title={t('steps.empty')} help={t('steps.help')} />
+        <StatusMessage icon="flag-outline" title={t('steps.empty')} help={t('steps.help')} />
       ) : (
         <Text variant="note" color="secondary">
           {t('steps.help')}

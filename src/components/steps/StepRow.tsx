@@ -4,8 +4,8 @@ import type { Step, StepKind } from '@/domain/step';
 import { useWording } from '@/hooks/useWording';
 import { space } from '@/theme/tokens';
 import { useCardSurface } from '../ui/Card';
-import { Emblem } from '../ui/Emblem';
 import type { IconName } from '../ui/Icon';
+import { IconCircle } from '../ui/IconCircle';
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -28,7 +28,7 @@ export function StepRow({ step, onPress, style }: StepRowProps): ReactNode {
   const { t, date } = useWording();
   return (
     <Touchable onPress={() => onPress(step)} style={[useCardSurface(), styles.row, style]}>
-      <Emblem icon={STEP_ICONS[step.kind]} tone="green" />
+      <IconCircle icon={STEP_ICONS[step.kind]} tone="green" />
       <Column fill>
         <Text variant="caption" color="green">
           {`${t('steps.one')} · ${date(step.date)}`}

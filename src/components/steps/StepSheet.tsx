@@ -12,7 +12,7 @@ import { describeInvalid } from '@/i18n/errors';
 import { DeleteDialog, DiscardDialog } from '../common/Confirm';
 import { CountedField } from '../common/CountedField';
 import { DateField } from '../common/DateField';
-import { Failure } from '../common/Failure';
+import { ErrorBanner } from '../common/ErrorBanner';
 import { Button } from '../ui/Button';
 import { Choice } from '../ui/Choice';
 import { Sheet } from '../ui/Overlay';
@@ -77,7 +77,7 @@ export function StepSheet({ disputeId, step, onClose }: StepSheetProps): ReactNo
         { title: t('action.save'), disabled: save.isPending, onPress: submit },
       ]}
     >
-      <Failure error={save.error} />
+      <ErrorBanner error={save.error} />
       <Choice
         label={t('steps.kind')}
         options={STEP_KINDS}

@@ -5,10 +5,10 @@ import { clockOf } from '@/domain/localTime';
 import { useWording } from '@/hooks/useWording';
 import { space } from '@/theme/tokens';
 import { readingText } from '../events/readingText';
-import { TYPE_ICONS } from '../events/TypeChoice';
+import { NOISE_ICONS } from '../events/TypeChoice';
 import { useCardSurface } from '../ui/Card';
-import { Emblem } from '../ui/Emblem';
 import { Icon } from '../ui/Icon';
+import { IconCircle } from '../ui/IconCircle';
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -43,8 +43,8 @@ export const EventRow = memo(function EventRow(props: EventRowProps): ReactNode 
       style={[useCardSurface(), styles.row]}
     >
       {checked === undefined ? (
-        <Emblem
-          icon={type ? TYPE_ICONS[type] : 'volume-medium'}
+        <IconCircle
+          icon={type ? NOISE_ICONS[type] : 'volume-medium'}
           tone={type ? 'accent' : undefined}
         />
       ) : (

@@ -6,7 +6,7 @@ import { useSaveEvents } from '@/hooks/mutations/useEventWrites';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/theme/theme';
 import { space } from '@/theme/tokens';
-import { Failure } from '../common/Failure';
+import { ErrorBanner } from '../common/ErrorBanner';
 import { TypeChoice } from '../events/TypeChoice';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -61,7 +61,7 @@ export function SelectionBar({ selected, onSelectAll, onDone }: SelectionBarProp
         >
           <TypeChoice value={type} onChange={setType} />
           {replaced > 0 && <Banner text={t('timeline.replacesType', { count: replaced })} />}
-          <Failure error={save.error} />
+          <ErrorBanner error={save.error} />
         </Sheet>
       )}
     </Row>

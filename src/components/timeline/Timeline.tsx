@@ -5,7 +5,7 @@ import type { NoiseEvent } from '@/domain/event';
 import type { DateKey } from '@/domain/localTime';
 import type { Step } from '@/domain/step';
 import { filterEvents, isFiltering, logRows, NO_FILTER, rowOfDate } from '@/domain/timeline';
-import { useSettled } from '@/hooks/useSettled';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useWording } from '@/hooks/useWording';
 import { toggled } from '@/lib/toggled';
 import { FixedPage } from '../common/Page';
@@ -27,7 +27,7 @@ export function Timeline({ records: { dispute, log, steps } }: RecordsProps): Re
   const [openStep, setOpenStep] = useState<Step>();
 
   // The keystroke shows at once; the list follows.
-  const applied = useSettled(filter);
+  const applied = useAfterPaint(filter);
   const isFiltered = isFiltering(applied);
   const events = useMemo(() => filterEvents(log.events, applied), [log.events, applied]);
   const rows = useMemo(

@@ -8,8 +8,8 @@ import { isDay, isEvent, type LogRow, type LogRows } from '@/domain/timeline';
 import { useWording } from '@/hooks/useWording';
 import { showRecord } from '@/lib/navigation';
 import { size, space } from '@/theme/tokens';
-import { Placard, Waiting } from '../common/Placard';
-import { Unreadable } from '../common/ReadFailure';
+import { UnreadableBanner } from '../common/ReadFailure';
+import { StatusMessage, Spinner } from '../common/StatusMessage';
 import { StepRow } from '../steps/StepRow';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
@@ -62,14 +62,14 @@ export const TimelineList = memo(function TimelineList({
   };
   const empty =
     matches === undefined ? (
-      <Placard
+      <StatusMessage
         icon="moon-outline"
         title={t('timeline.emptyTitle')}
         help={t('timeline.empty')}
         action={{ title: t('timeline.toRecord'), onPress: showRecord }}
       />
     ) : (
-      <Placard
+      <StatusMessage
         icon="search-outline"
         title={t('timeline.noMatch')}
         help={t('timeline.noMatchHelp')}
@@ -81,7 +81,7 @@ export const TimelineList = memo(function TimelineList({
     <>
       {log.unreadable > 0 && (
         <View style={styles.inset}>
-          <Unreadable count={log.unreadable} />
+          <UnreadableBanner count={log.unreadable} />
         </View>
       )}
       {matches !== undefined && matches > 0 && (
@@ -98,7 +98,7 @@ export const TimelineList = memo(function TimelineList({
         stickyHeaderIndices={rows.dayIndices}
         renderItem={renderRow}
         ListEmptyComponent={isWhole && log.unreadable === 0 ? empty : null}
-        ListFooterComponent={isWhole ? null : Waiting}
+        ListFooterComponent={isWhole ? null : Spinner}
         contentContainerStyle={styles.content}
       />
     </>

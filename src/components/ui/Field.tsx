@@ -2,8 +2,8 @@ import { use, useEffect, useRef, type ReactNode } from 'react';
 import type { TextStyle, View, ViewStyle } from 'react-native';
 import { useTheme } from '@/theme/theme';
 import { radius, size } from '@/theme/tokens';
+import { ScrollingContext } from './FormScrollView';
 import { Column, Row } from './Layout';
-import { ScrollingContext } from './Scroller';
 import { Text } from './Text';
 
 /** The box around a text or date input. */

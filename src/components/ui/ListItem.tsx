@@ -5,13 +5,13 @@ import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface CaptionProps {
+export interface TitleAndDetailProps {
   title: string;
   detail?: string | null;
 }
 
 /** A title over a quieter line, filling its row. */
-export function Caption({ title, detail }: CaptionProps): ReactNode {
+export function TitleAndDetail({ title, detail }: TitleAndDetailProps): ReactNode {
   return (
     <Column fill>
       <Text variant="strong">{title}</Text>
@@ -24,7 +24,7 @@ export function Caption({ title, detail }: CaptionProps): ReactNode {
   );
 }
 
-interface ListItemProps extends CaptionProps {
+interface ListItemProps extends TitleAndDetailProps {
   icon: IconName;
   onPress: () => void;
   /** Set when it unfolds in place rather than leading somewhere. */
@@ -42,7 +42,7 @@ export function ListItem({ icon, title, detail, expanded, ...props }: ListItemPr
       aria-expanded={expanded}
     >
       <Icon name={icon} color="accent" />
-      <Caption title={title} detail={detail} />
+      <TitleAndDetail title={title} detail={detail} />
       <Icon name={`chevron-${arrow}`} color="tertiary" size={size.smallIcon} />
     </Touchable>
   );

@@ -4,12 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme/theme';
 import { DOUBLE_TAP_MS, radius, size, space } from '@/theme/tokens';
 import { Button, type ButtonProps } from './Button';
-import { Layer, type LayerProps } from './Layer';
+import { FormScrollView } from './FormScrollView';
 import { Row } from './Layout';
-import { Scroller } from './Scroller';
+import { ModalLayer, type ModalLayerProps } from './ModalLayer';
 import { Text } from './Text';
 
-interface OverlayProps extends LayerProps {
+interface OverlayProps extends ModalLayerProps {
   /** They stay in view, above the keyboard, while the rest scrolls. */
   actions?: readonly ButtonProps[];
 }
@@ -33,7 +33,7 @@ function Overlay({
   }, []);
 
   return (
-    <Layer {...layer}>
+    <ModalLayer {...layer}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[
@@ -57,12 +57,12 @@ function Overlay({
           ]}
         >
           {isSheet && <View style={[styles.handle, { backgroundColor: colors.fieldBorder }]} />}
-          <Scroller contentContainerStyle={styles.content}>
+          <FormScrollView contentContainerStyle={styles.content}>
             <Text role="heading" variant={isSheet ? 'heading' : 'subheading'}>
               {title}
             </Text>
             {children}
-          </Scroller>
+          </FormScrollView>
           {actions && (
             <Row wrap style={styles.actions}>
               {actions.map((action) => (
@@ -73,7 +73,7 @@ function Overlay({
         </View>
         {isOpening && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </KeyboardAvoidingView>
-    </Layer>
+    </ModalLayer>
   );
 }
 

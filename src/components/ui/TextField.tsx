@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '@/theme/theme';
 import { size, space, typeScale } from '@/theme/tokens';
 import { Field, useFieldFrame, type FieldProps } from './Field';
-import { ScrollingContext } from './Scroller';
+import { ScrollingContext } from './FormScrollView';
 
 // No maxLength: it cuts Hangul in the middle of a syllable.
 export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'style'>, FieldProps {}

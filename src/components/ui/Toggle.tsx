@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, Switch } from 'react-native';
 import { useTheme } from '@/theme/theme';
 import { size } from '@/theme/tokens';
 import { Row } from './Layout';
-import { Caption } from './ListItem';
+import { TitleAndDetail } from './ListItem';
 
 interface ToggleProps {
   label: string;
@@ -24,7 +24,7 @@ export function Toggle({ label, help, value, onChange }: ToggleProps): ReactNode
         onPress={() => onChange(!value)}
         style={styles.label}
       >
-        <Caption title={label} detail={help} />
+        <TitleAndDetail title={label} detail={help} />
       </Pressable>
       <Switch
         {...thumb}

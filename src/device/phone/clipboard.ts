@@ -1,9 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
-import { Fault } from '@/domain/fault';
+import { AppError } from '@/domain/appError';
 import type { Clipboard } from '../system';
 
 export const clipboard: Clipboard = {
   async copy(text) {
-    if (!(await setStringAsync(text))) throw new Fault('copyFailed');
+    if (!(await setStringAsync(text))) throw new AppError('copyFailed');
   },
 };

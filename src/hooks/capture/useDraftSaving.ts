@@ -9,7 +9,7 @@ interface DraftSaving {
   /** Saves what was entered and closes the sheet, unless the memo is too long. */
   save: (draft: Draft) => void;
   /** The phone was put down: clears the way for the next tap, and loses nothing typed. */
-  putDown: () => void;
+  flushDrafts: () => void;
 }
 
 const isTooLong = ({ changes }: Draft): boolean => textLength(changes.memo ?? '') > MEMO_LIMIT;
@@ -41,7 +41,7 @@ export function useDraftSaving(): DraftSaving {
     save: (draft) => {
       if (!isTooLong(draft)) void settle(draft);
     },
-    putDown: () => {
+    flushDrafts: () => {
       for (const draft of useDraftsStore.getState().drafts) {
         if (!draft.error && !draft.isParked) void settle(draft);
       }

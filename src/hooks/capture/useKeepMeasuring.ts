@@ -4,9 +4,9 @@ import { useDraftSaving } from './useDraftSaving';
 /** After the auto-stop: saves what the sheet holds, and starts the next event. */
 export function useKeepMeasuring(): () => void {
   const { start } = useCapture();
-  const { putDown } = useDraftSaving();
+  const { flushDrafts } = useDraftSaving();
   return () => {
-    putDown();
+    flushDrafts();
     start();
   };
 }

@@ -27,27 +27,6 @@ export const state = {
   permanent: 'Deletion is permanent. There is no cloud copy.',
 } as const;
 
-export const faults = {
-  storeUnreadable: 'The records on this phone couldn’t be read. Nothing was changed.',
-  settingsDamaged: 'The app’s settings are damaged. Resetting them keeps all your records.',
-  storeNewer:
-    'These records are from a newer version of Noise Log. Update the app to open them. Nothing was changed.',
-  storeWrite: 'Couldn’t save to this phone’s storage. Try again.',
-  storeFull: 'Couldn’t save: the storage is full. Free some space and try again.',
-  disputeGone: 'Couldn’t save: the dispute was deleted.',
-  tooManySteps: 'A dispute holds at most {{steps}} steps. Delete one first.',
-  printFailed: 'The PDF couldn’t be made. Check the free space, or choose a shorter period.',
-  printTimeout: 'Making the PDF took too long. Try again, or choose a shorter period.',
-  backupTooLarge:
-    'Your records pass the 100 MB limit of a backup. Export and delete an old dispute first.',
-  fileWrite: 'The file couldn’t be written or removed. Check the free space and try again.',
-  fileRead: 'The file couldn’t be opened. Save it to this phone and choose it again.',
-  shareFailed: 'The share sheet didn’t open. Try again.',
-  copyFailed: 'Couldn’t copy to the clipboard. Try again.',
-  cancelled: 'Cancelled.',
-  unknown: 'That didn’t work. Try again.',
-} as const;
-
 export const invalid = {
   required: 'This can’t be empty.',
   tooLong: 'Use {{limit}} characters or fewer.',

@@ -79,11 +79,3 @@ export const calibration = {
   capped: 'The two differ by more than 20 dB, so the offset is at its limit.',
   unavailable: 'The microphone isn’t available. Check its permission in system settings.',
 } as const;
-
-export const wipe = {
-  action: 'Delete all data',
-  title: 'Delete all data?',
-  help: 'Every dispute, event and setting on this phone is deleted. Files that you have already exported remain.',
-  word: 'DELETE',
-  prompt: 'Type {{word}} to confirm',
-} as const;

@@ -82,11 +82,3 @@ export const calibration: Translation<typeof en.calibration> = {
   capped: '차이가 20 dB을 넘어 보정값을 한도까지만 적용했습니다.',
   unavailable: '마이크를 사용할 수 없습니다. 시스템 설정에서 권한을 확인해 주세요.',
 };
-
-export const wipe: Translation<typeof en.wipe> = {
-  action: '모든 데이터 삭제',
-  title: '모든 데이터를 삭제할까요?',
-  help: '이 휴대전화의 분쟁, 기록, 설정이 모두 삭제됩니다. 이미 내보낸 파일은 남아 있습니다.',
-  word: '삭제',
-  prompt: '확인을 위해 “{{word}}”라고 입력하세요',
-};

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { AppError } from '@/domain/appError';
 import { disputeSchema, type Dispute } from '@/domain/dispute';
 import { eventSchema, type NoiseEvent } from '@/domain/event';
-import { Fault } from '@/domain/fault';
 import { dateKeySchema } from '@/domain/localTime';
 import { settingsSchema, type Settings } from '@/domain/settings';
 import { stepSchema, type Step } from '@/domain/step';
@@ -11,7 +11,7 @@ const VERSION = 1;
 
 export const KEY_PREFIX = 'noiselog:';
 export const SETTINGS_KEY = `${KEY_PREFIX}settings`;
-export const HEAD_PREFIX = `${KEY_PREFIX}dispute:`;
+export const MANIFEST_PREFIX = `${KEY_PREFIX}dispute:`;
 export const PAGE_PREFIX = `${KEY_PREFIX}page:`;
 export const pageKey = (disputeId: string, serial: number): string =>
   `${PAGE_PREFIX}${disputeId}:${serial}`;
@@ -32,7 +32,7 @@ export type PageRef = z.infer<typeof pageRefSchema>;
 const versioned = z.object({ version: z.literal(VERSION) });
 const newerSchema = z.object({ version: z.number().gt(VERSION) });
 const storedSettingsSchema = versioned.extend({ settings: settingsSchema });
-const storedHeadSchema = z.compile(
+const storedManifestSchema = z.compile(
   versioned.extend({
     dispute: disputeSchema,
     steps: z.array(z.unknown()).default([]),
@@ -42,13 +42,13 @@ const storedHeadSchema = z.compile(
   }),
 );
 
-export interface Sifted<T> {
+export interface Partition<T> {
   valid: T[];
   damaged: unknown[];
 }
 
 /** The value under a dispute's key: the one commit point for all that belongs to the dispute. */
-export interface Head {
+export interface DisputeManifest {
   dispute: Dispute;
   steps: readonly Step[];
   pages: readonly PageRef[];
@@ -58,20 +58,20 @@ export interface Head {
   damaged: readonly unknown[];
 }
 
-function sift<T>(entries: readonly unknown[], schema: z.ZodType<T>): Sifted<T> {
-  const sifted: Sifted<T> = { valid: [], damaged: [] };
+function partitionValid<T>(entries: readonly unknown[], schema: z.ZodType<T>): Partition<T> {
+  const partition: Partition<T> = { valid: [], damaged: [] };
   for (const entry of entries) {
     const result = schema.safeParse(entry);
-    if (result.success) sifted.valid.push(result.data);
-    else sifted.damaged.push(entry);
+    if (result.success) partition.valid.push(result.data);
+    else partition.damaged.push(entry);
   }
-  return sifted;
+  return partition;
 }
 
 function decodeVersioned<T>(text: string | null, schema: z.ZodType<T>): T | undefined {
   const value = parseJson(text ?? '');
   const { data } = schema.safeParse(value);
-  if (!data && newerSchema.safeParse(value).success) throw new Fault('storeNewer');
+  if (!data && newerSchema.safeParse(value).success) throw new AppError('storeNewer');
   return data;
 }
 
@@ -80,17 +80,18 @@ export const encodeSettings = (settings: Settings): string =>
 
 export function decodeSettings(text: string | null): Settings {
   const stored = decodeVersioned(text, storedSettingsSchema);
-  if (!stored) throw new Fault('settingsDamaged');
+  if (!stored) throw new AppError('settingsDamaged');
   return stored.settings;
 }
 
-export const encodeHead = (head: Head): string => JSON.stringify({ version: VERSION, ...head });
+export const encodeManifest = (manifest: DisputeManifest): string =>
+  JSON.stringify({ version: VERSION, ...manifest });
 
-export function decodeHead(text: string | null): Head {
-  const stored = decodeVersioned(text, storedHeadSchema);
-  if (!stored) throw new Fault('storeUnreadable');
-  const events = sift(stored.events, eventSchema);
-  const steps = sift(stored.steps, stepSchema);
+export function decodeManifest(text: string | null): DisputeManifest {
+  const stored = decodeVersioned(text, storedManifestSchema);
+  if (!stored) throw new AppError('storeUnreadable');
+  const events = partitionValid(stored.events, eventSchema);
+  const steps = partitionValid(stored.steps, stepSchema);
   return {
     dispute: stored.dispute,
     steps: steps.valid,
@@ -100,8 +101,8 @@ export function decodeHead(text: string | null): Head {
   };
 }
 
-/** A page that is not even a list gives nothing; its count in the head says what is missing. */
-export function decodePage(text: string | null): Sifted<NoiseEvent> {
+/** A page that is not even a list gives nothing; its count in the manifest says what is missing. */
+export function decodePage(text: string | null): Partition<NoiseEvent> {
   const entries = parseJson(text ?? '');
-  return sift(Array.isArray(entries) ? entries : [], eventSchema);
+  return partitionValid(Array.isArray(entries) ? entries : [], eventSchema);
 }

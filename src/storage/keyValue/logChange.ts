@@ -3,8 +3,8 @@ import { dateOf } from '@/domain/localTime';
 import { mergeInto } from '@/domain/log';
 import { holdsDate } from '@/domain/period';
 import { inBatches, type Pace } from '@/lib/job';
-import type { Folder, WritePage } from './folder';
-import { decodePage, type Head, type PageRef } from './format';
+import type { DisputeStore, WritePage } from './disputeStore';
+import { decodePage, type DisputeManifest, type PageRef } from './format';
 import { pack } from './packing';
 
 /** The events whose stored copies are still to be found, by id. */
@@ -13,22 +13,22 @@ type Sought = Map<string, NoiseEvent>;
 const couldHold = (page: PageRef, event: NoiseEvent): boolean =>
   holdsDate(page, dateOf(event.startedAt));
 
-/** One change to a dispute's events. It writes new pages and builds the head that lists them. */
+/** One change to a dispute's events. It writes new pages and builds the manifest that lists them. */
 export class LogChange {
   constructor(
-    private readonly folder: Folder,
-    public head: Head,
+    private readonly disputeStore: DisputeStore,
+    public manifest: DisputeManifest,
     private readonly writePage: WritePage,
   ) {}
 
   /** Takes out the stored copy of one event, reading as few pages as it can. */
   async takeOutOne(event: NoiseEvent, purpose: 'save' | 'delete'): Promise<void> {
-    const sought = this.takeOutOfHead([event]);
+    const sought = this.takeOutOfManifest([event]);
     // An event that was never revised is new or a retry. It can't be under another date, and a
     // page that won't open must not stop it from being recorded.
     const isFresh = purpose === 'save' && event.createdAt === event.updatedAt;
-    const likely = this.head.pages.filter((page) => couldHold(page, event));
-    const pages = isFresh ? likely : new Set([...likely, ...this.head.pages]);
+    const likely = this.manifest.pages.filter((page) => couldHold(page, event));
+    const pages = isFresh ? likely : new Set([...likely, ...this.manifest.pages]);
     const failure = await this.search(pages, sought, async (page, text) => {
       if (text?.includes(JSON.stringify(event.id))) await this.takeOutOfPage(page, text, sought);
     });
@@ -36,25 +36,25 @@ export class LogChange {
   }
 
   async takeOutAll(events: readonly NoiseEvent[], pace: Pace): Promise<void> {
-    const sought = this.takeOutOfHead(events);
-    const pages = [...this.head.pages].reverse();
+    const sought = this.takeOutOfManifest(events);
+    const pages = [...this.manifest.pages].reverse();
     const losses = new Map<PageRef, number>();
     const failure = await this.search(pages, sought, async (page, text) => {
       losses.set(page, await this.takeOutOfPage(page, text, sought));
       await pace(losses.size / pages.length);
     });
     if (failure) throw failure;
-    for (const [page, lost] of losses) if (lost > 0) this.writeOff(page, lost, sought);
+    for (const [page, lost] of losses) if (lost > 0) this.subtractRestored(page, lost, sought);
   }
 
-  /** Adds to the head, and moves its oldest events to a page whenever it is full. */
+  /** Adds to the manifest, and moves its oldest events to a page whenever it is full. */
   async add(events: readonly NoiseEvent[]): Promise<void> {
     const checked = events.map((event) => eventSchema.parse(event)).sort(compareEvents);
-    const lists = pack(mergeInto([...this.head.events], checked));
+    const lists = pack(mergeInto([...this.manifest.events], checked));
     const latest = lists.pop() ?? [];
-    let { pages } = this.head;
+    let { pages } = this.manifest;
     for (const list of lists) pages = [...pages, await this.writePage(list)];
-    this.head = { ...this.head, pages, events: latest };
+    this.manifest = { ...this.manifest, pages, events: latest };
   }
 
   addAll(events: readonly NoiseEvent[], pace: Pace): Promise<void> {
@@ -70,7 +70,7 @@ export class LogChange {
     let failure: unknown;
     for (const page of pages) {
       if (sought.size === 0) break;
-      await this.folder.readPage(page).then(
+      await this.disputeStore.readPage(page).then(
         (text) => visit(page, text),
         (error: unknown) => void (failure = error),
       );
@@ -78,9 +78,12 @@ export class LogChange {
     return sought.size > 0 ? failure : undefined;
   }
 
-  private takeOutOfHead(events: readonly NoiseEvent[]): Sought {
+  private takeOutOfManifest(events: readonly NoiseEvent[]): Sought {
     const sought = new Map(events.map((event) => [event.id, event]));
-    this.head = { ...this.head, events: this.head.events.filter(({ id }) => !sought.delete(id)) };
+    this.manifest = {
+      ...this.manifest,
+      events: this.manifest.events.filter(({ id }) => !sought.delete(id)),
+    };
     return sought;
   }
 
@@ -90,20 +93,20 @@ export class LogChange {
     const kept = valid.filter(({ id }) => !sought.delete(id));
     if (kept.length < valid.length) {
       this.replace(page, kept.length > 0 ? [await this.writePage(kept)] : []);
-      this.head = { ...this.head, damaged: [...this.head.damaged, ...damaged] };
+      this.manifest = { ...this.manifest, damaged: [...this.manifest.damaged, ...damaged] };
     }
     return page.count - valid.length;
   }
 
   /** Events that a restore brings back to a damaged page's dates are no longer missing from it. */
-  private writeOff(page: PageRef, lost: number, added: Sought): void {
+  private subtractRestored(page: PageRef, lost: number, added: Sought): void {
     const back = [...added.values()].filter((event) => couldHold(page, event)).slice(-lost);
     for (const { id } of back) added.delete(id);
     this.replace(page, [{ ...page, count: page.count - back.length }]);
   }
 
   private replace(page: PageRef, others: PageRef[]): void {
-    const pages = this.head.pages.flatMap((each) => (each === page ? others : each));
-    this.head = { ...this.head, pages };
+    const pages = this.manifest.pages.flatMap((each) => (each === page ? others : each));
+    this.manifest = { ...this.manifest, pages };
   }
 }

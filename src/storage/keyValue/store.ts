@@ -1,4 +1,4 @@
-import { failingAs, Fault } from '@/domain/fault';
+import { withErrorCode, AppError } from '@/domain/appError';
 
 /** The part of AsyncStorage that the repository needs. Only a single write is atomic. */
 export interface KeyValueStore {
@@ -9,15 +9,15 @@ export interface KeyValueStore {
 }
 
 const read = <T>(attempt: () => Promise<T>): Promise<T> =>
-  failingAs('storeUnreadable', () => attempt().catch(attempt));
+  withErrorCode('storeUnreadable', () => attempt().catch(attempt));
 
 function rejectWrite(error: unknown): never {
   // SQLite says "database or disk is full"; iOS speaks of space.
-  throw new Fault(/full|space/i.test(String(error)) ? 'storeFull' : 'storeWrite', error);
+  throw new AppError(/full|space/i.test(String(error)) ? 'storeFull' : 'storeWrite', error);
 }
 
 /** The same store, with a second try for reads and a named cause for each failure. */
-export function withFaults(store: KeyValueStore): KeyValueStore {
+export function withErrorCodes(store: KeyValueStore): KeyValueStore {
   return {
     getItem: (key) => read(() => store.getItem(key)),
     getAllKeys: () => read(() => store.getAllKeys()),

@@ -4,9 +4,7 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { Modal, Platform } from 'react-native';
 import { Providers } from '@/components/shell/Providers';
 import * as adapters from '@/device/phone';
-import { useCaptureStore } from '@/stores/capture.store';
-import { useDraftsStore } from '@/stores/drafts.store';
-import { useReportStore } from '@/stores/report.store';
+import { resetStores } from '@/stores/resetStores';
 import { aDispute, DISPUTE_ID } from '../../support/builders';
 import { memoryRepository } from '../../support/memoryRepository';
 import { tone } from '../../support/sound';
@@ -32,8 +30,7 @@ export async function launch({
   url = '',
 } = {}) {
   jest.useFakeTimers({ now: new Date(2026, 2, 18, 23, 30) });
-  for (const store of [useCaptureStore, useDraftsStore, useReportStore])
-    store.setState(store.getInitialState());
+  resetStores();
   const services = { ...adapters, repository };
   const view = renderRouter('app', {
     initialUrl: link,
@@ -76,3 +73,5 @@ export const filesIn = (folder = Paths.cache) =>
   folder
     .list()
     .flatMap((entry) => (entry instanceof Directory ? filesIn(entry) : decodeURI(entry.name)));
+
+export const see = (text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();

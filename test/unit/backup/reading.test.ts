@@ -1,6 +1,6 @@
 import fc from 'fast-check';
+import { describeInvalidBackup, InvalidBackupError } from '@/backup/invalidBackup';
 import { readBackup } from '@/backup/readBackup';
-import { describeRefusal, Refusal } from '@/backup/refusal';
 import { wordingFor } from '@/i18n/wording';
 import frozen from '../../fixtures/backup-v1.json';
 import { aBackup, aDispute, anEvent, aStep } from '../../support/builders';
@@ -14,7 +14,7 @@ const eachObject = (change) =>
     value && typeof value === 'object' && !Array.isArray(value) ? change(value) : value,
   );
 const messageFor = (file) =>
-  readBackup(file).catch((error) => describeRefusal(error, wordingFor('en')));
+  readBackup(file).catch((error) => describeInvalidBackup(error, wordingFor('en')));
 
 test.each([
   ['a byte-order mark', `\ufeff${clean}`],
@@ -97,8 +97,8 @@ test('a mutated file either restores to a readable store, or is refused in words
         );
         outcomes.add(error ? 'refused' : 'restored');
         if (!error) return expect((await contentsOf(store.launch())).unreadable).toBe(0);
-        expect(error).toBeInstanceOf(Refusal);
-        expect(describeRefusal(error, wordingFor(language))).not.toMatch(
+        expect(error).toBeInstanceOf(InvalidBackupError);
+        expect(describeInvalidBackup(error, wordingFor(language))).not.toMatch(
           /undefined|transfer\.|\{\{/,
         );
         expect(store.writes).toEqual([]);

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
-import { editedEvent, eventFormSchema, toTypedEvent } from '@/domain/editing';
+import { editedEvent, eventFormSchema, toFormValues } from '@/domain/editing';
 import { anyEvent, ZONES } from '../../support/arbitraries';
 import { aDispute, anEvent } from '../../support/builders';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2026-11-01T12:00:30+09:00') }));
 
 const submit = (typed, event?, dispute = aDispute()) =>
-  eventFormSchema(dispute, event).safeParse({ ...toTypedEvent(event), ...typed });
+  eventFormSchema(dispute, event).safeParse({ ...toFormValues(event), ...typed });
 const edit = (event, typed) => editedEvent(event, submit(typed, event).data);
 const lasting = (hours, minutes, seconds) => ({ duration: { hours, minutes, seconds } });
 

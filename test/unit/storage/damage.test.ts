@@ -2,7 +2,7 @@ import { revised } from '@/domain/record';
 import { aDispute, anEvent, DISPUTE_ID, manyEvents } from '../../support/builders';
 import { contentsOf, storeWith } from '../../support/phoneStore';
 
-const HEAD = `noiselog:dispute:${DISPUTE_ID}`;
+const MANIFEST = `noiselog:dispute:${DISPUTE_ID}`;
 const events = manyEvents(1500);
 const DAMAGE = {
   'cut off': (store, key) => store.values.set(key, store.values.get(key).slice(0, 999)),
@@ -43,7 +43,7 @@ test('a delete is not acknowledged while its page can’t be read', async () => 
 
 test('an invalid entry costs only itself, and outlives a rewrite of its page', async () => {
   const store = await storeWith(events);
-  for (const key of [HEAD, store.pageKeys()[0]]) {
+  for (const key of [MANIFEST, store.pageKeys()[0]]) {
     store.values.set(key, store.values.get(key).replace('"durationSec":10', '"durationSec":"odd"'));
   }
   await store.launch().deleteEvent(events[5]);
@@ -56,7 +56,10 @@ test('an invalid entry costs only itself, and outlives a rewrite of its page', a
 test('records that a restore brings back no longer count as unreadable', async () => {
   const store = await storeWith(events);
   for (const key of store.pageKeys().slice(1, 3)) DAMAGE['cut off'](store, key);
-  store.values.set(HEAD, store.values.get(HEAD).replace('"durationSec":10', '"durationSec":0'));
+  store.values.set(
+    MANIFEST,
+    store.values.get(MANIFEST).replace('"durationSec":10', '"durationSec":0'),
+  );
 
   await store.launch().saveEvents(
     DISPUTE_ID,
@@ -71,7 +74,7 @@ test.each(['cut off', 'unreadable'])(
   'a dispute’s key that is %s is counted, and never overwritten',
   async (kind) => {
     const store = await storeWith(events);
-    DAMAGE[kind](store, HEAD);
+    DAMAGE[kind](store, MANIFEST);
     const before = store.snapshot();
     const repository = store.launch();
 
@@ -96,7 +99,7 @@ test('a store that won’t list its keys is not taken for an empty one, and open
   expect((await contentsOf(repository)).events).toEqual(events);
 });
 
-test.each([HEAD, 'noiselog:settings'])(
+test.each([MANIFEST, 'noiselog:settings'])(
   'a store is left untouched when %s is from a newer version',
   async (key) => {
     const store = await storeWith(events);

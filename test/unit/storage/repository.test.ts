@@ -2,13 +2,13 @@ import { revised } from '@/domain/record';
 import { aDispute, anEvent, aStep, DISPUTE_ID, manyEvents } from '../../support/builders';
 import { contentsOf, storeWith } from '../../support/phoneStore';
 
-const HEAD = `noiselog:dispute:${DISPUTE_ID}`;
+const MANIFEST = `noiselog:dispute:${DISPUTE_ID}`;
 const everything = (store) => [...store.values.values()].join();
 
 test('20,000 events with 500-character Korean memos reopen whole, though a read fails once', async () => {
   const events = manyEvents(20_000, () => ({ memo: '쿵'.repeat(500) }));
   const store = await storeWith(events);
-  const failing = new Set([HEAD, store.pageKeys()[7]]);
+  const failing = new Set([MANIFEST, store.pageKeys()[7]]);
   store.failsToRead = (key) => failing.delete(key);
 
   expect(await store.launch().listEvents(DISPUTE_ID)).toEqual({
@@ -40,7 +40,7 @@ test('the first screen and a new event touch the dispute’s key, and at most on
   await repository.listEvents(DISPUTE_ID, { since: '2027-01-01', atLeast: 20 });
   await repository.saveEvent(anEvent({ startedAt: '2027-01-01T02:00:00+09:00' }));
   expect(store.reads.length).toBeLessThanOrEqual(2);
-  expect(store.writes).toEqual([HEAD]);
+  expect(store.writes).toEqual([MANIFEST]);
 });
 
 test('writes made at once all last, and a retry adds no second copy', async () => {
@@ -82,7 +82,7 @@ test('one write deletes a dispute with its events and steps, and the next launch
   const repository = store.launch();
   store.mishap = { after: 1, lands: false, isFatal: true };
   await repository.deleteDispute(DISPUTE_ID);
-  expect(store.writes).toEqual([HEAD]);
+  expect(store.writes).toEqual([MANIFEST]);
 
   const reopened = store.launch();
   await reopened.saveDispute(aDispute());

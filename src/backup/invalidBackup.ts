@@ -1,0 +1,60 @@
+import type { z } from 'zod';
+import type { Wording } from '@/i18n/wording';
+import { MAX_BACKUP_MB } from './format';
+
+export type RecordKind = 'disputes' | 'events' | 'steps';
+
+export interface InvalidField {
+  /** Absent when the flaw is outside the lists of records. Counted from 1. */
+  record?: { kind: RecordKind; number: number };
+  issue: z.core.$ZodIssue;
+}
+
+type Reason = 'tooLarge' | 'empty' | 'encoding' | 'cutOff' | 'foreign' | 'newer';
+
+/** Why a backup file can't be used. It is always raised before anything changes. */
+export class InvalidBackupError extends Error {
+  constructor(readonly reason: Reason | InvalidField) {
+    super(typeof reason === 'string' ? reason : 'invalid');
+  }
+}
+
+const OWN_RULES = [
+  'required',
+  'tooLong',
+  'notDate',
+  'notTimestamp',
+  'measuredDuration',
+  'levelWithoutMeasurement',
+  'unknownDispute',
+] as const;
+
+function describeIssue(issue: z.core.$ZodIssue, { t }: Wording): string {
+  if (issue.code !== 'custom' && issue.input === undefined) return t('transfer.flaw.required');
+  const rule = OWN_RULES.find((name) => name === issue.message);
+  if (rule)
+    return t(`transfer.flaw.${rule}`, { max: issue.code === 'custom' && issue.params?.max });
+  switch (issue.code) {
+    case 'too_big':
+      return t('transfer.flaw.tooBig', { limit: Number(issue.maximum) });
+    case 'too_small':
+      return t('transfer.flaw.tooSmall', { limit: Number(issue.minimum) });
+    case 'invalid_value':
+      return t('transfer.flaw.notOneOf', { values: issue.values.join(', ') });
+    default:
+      return t('transfer.flaw.wrongKind');
+  }
+}
+
+export function describeInvalidBackup({ reason }: InvalidBackupError, words: Wording): string {
+  const { t } = words;
+  if (typeof reason === 'string') return t(`transfer.refusal.${reason}`, { max: MAX_BACKUP_MB });
+  const { record, issue } = reason;
+  return t('transfer.refusal.invalid', {
+    place: record
+      ? t(`transfer.place.${record.kind}`, { number: record.number })
+      : t('transfer.place.file'),
+    field: issue.path.join('.') || t('transfer.place.whole'),
+    why: describeIssue(issue, words),
+  });
+}

@@ -1,0 +1,62 @@
+import Papa from 'papaparse';
+import type { Files, LocalFile } from '@/device/files';
+import { writeFile } from '@/device/writeFile';
+import { dateOf, exactClockOf } from '@/domain/localTime';
+import { marksOf, markText } from '@/i18n/marks';
+import { approx, wordingFor } from '@/i18n/wording';
+import { inBatches, pacer, type Job } from '@/lib/job';
+import { fileStem } from './fileName';
+import type { Report } from './model';
+
+/** Without it, Korean Excel reads the file as CP949. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+const LIKE_FORMULA = /^[=+\-@＝＋－＠]/;
+/** What a spreadsheet would turn into a number, date, time or truth value: "0101", "3/4". */
+const LIKE_VALUE = /^(?=.*\d)([\d\s.,:/%$₩()e+년월일시분초-]|오전|오후|[ap]m)+$|^(true|false)$/i;
+
+const asText = (memo: string): string =>
+  LIKE_FORMULA.test(memo) || LIKE_VALUE.test(memo) ? `'${memo}` : memo;
+
+// Always quoted, so that a spreadsheet that splits at semicolons finds no new cell in a memo.
+const lines = (rows: (string | number)[][]): string =>
+  `${Papa.unparse(rows, { quotes: true })}\r\n`;
+
+/** The report's rows as a spreadsheet. */
+export function writeCsv(report: Report, files: Files, job: Job = {}): Promise<LocalFile> {
+  const words = wordingFor(report.language);
+  const { t } = words;
+  const name = t('document.column', { returnObjects: true });
+  const yes = t('transfer.yes');
+  const header = [
+    name.number,
+    name.date,
+    name.time,
+    name.seconds,
+    ...[name.peak, name.avg].map((column) => `${column} (${t('terms.reference')})`),
+    name.type,
+    t('terms.wokeMe'),
+    name.marks,
+    ...(report.includeMemos ? [name.memo] : []),
+  ];
+  const events = report.days.flatMap((day) => day.events);
+
+  return writeFile(files, { name: `${fileStem(report)}.csv`, mimeType: 'text/csv' }, (write) => {
+    write(BYTE_ORDER_MARK + lines([header]));
+    return inBatches(events, pacer(job), (batch, start) => {
+      const rows = batch.map((event, index) => [
+        start + index + 1,
+        dateOf(event.startedAt),
+        exactClockOf(event.startedAt),
+        event.durationSec,
+        approx(event.peakDb, ''),
+        approx(event.avgDb, ''),
+        event.type ? words.type(event.type) : '',
+        event.wokeMe ? yes : '',
+        marksOf(event, words).map(markText).join(' / '),
+        ...(report.includeMemos ? [asText(event.memo ?? '')] : []),
+      ]);
+      write(lines(rows));
+    });
+  });
+}

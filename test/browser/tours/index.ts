@@ -1,0 +1,6 @@
+export * from './backup';
+export * from './empty';
+export * from './filing';
+export * from './record';
+export * from './settings';
+export * from './timeline';

@@ -1,0 +1,16 @@
+import { launch, see, tap } from './support/app';
+import { pick } from './support/pickers';
+
+test('the system’s pickers set a manual event’s start, and a future one is refused', async () => {
+  const app = await launch({ url: '/timeline' });
+  await tap('Add a past event');
+  await pick('Start time', new Date(2026, 0, 15, 23, 50));
+  await tap('Save');
+  see('The start time can’t be in the future.');
+  await pick('Date', new Date(2026, 2, 10, 12));
+  await tap('Save');
+  expect(await app.events()).toMatchObject([
+    { startedAt: expect.stringMatching(/^2026-03-10T23:50:00/) },
+  ]);
+  see('Tue, 10 Mar 2026');
+});
