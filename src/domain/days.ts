@@ -22,7 +22,7 @@ export function groupByDay(events: readonly NoiseEvent[]): Day[] {
   return days;
 }
 
-export const maxPeakOf = ({ events }: Day): number | null =>
+export const maxPeakOf = ({ events }: Pick<Day, 'events'>): number | null =>
   events.reduce<number | null>(
     (max, { peakDb }) => ((peakDb ?? -1) > (max ?? -1) ? peakDb : max),
     null,

@@ -20,6 +20,9 @@ export const NOISE_TYPES = [
 ] as const;
 export type NoiseType = (typeof NOISE_TYPES)[number];
 
+export const ROOMS = ['bedroom', 'living_room', 'kitchen', 'bathroom', 'other'] as const;
+export type Room = (typeof ROOMS)[number];
+
 const sourceSchema = z.enum(['measured', 'no_mic', 'manual']);
 export type EventSource = z.infer<typeof sourceSchema>;
 
@@ -31,6 +34,7 @@ export const detailsSchema = z.object({
   type: z.enum(NOISE_TYPES).nullable().default(null),
   memo: optionalText(MEMO_LIMIT),
   wokeMe: z.boolean().optional(),
+  room: z.enum(ROOMS).nullish(),
 });
 export type EventDetails = z.infer<typeof detailsSchema>;
 
@@ -48,6 +52,8 @@ const eventRules = recordSchema
     avgDb: dbSchema.nullable().default(null),
     ...detailsSchema.shape,
     source: sourceSchema,
+    /** How a manual event came in. Without it, it was typed into the form. */
+    entry: z.enum(['tapped', 'pasted']).optional(),
     edited: z.boolean(),
     /** The calibration that the levels were taken with. */
     dbOffset: dbOffsetSchema.optional(),
@@ -65,6 +71,11 @@ const eventRules = recordSchema
 /** Compiled, since every stored or restored event passes through it. */
 export const eventSchema = z.compile(eventRules);
 export type NoiseEvent = z.infer<typeof eventSchema>;
+
+/** A noise with no known length is stored as a manual event of this many seconds. */
+export const ONCE_SEC = 1;
+export const isOnce = (event: Pick<NoiseEvent, 'source' | 'durationSec'>): boolean =>
+  event.source === 'manual' && event.durationSec === ONCE_SEC;
 
 const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 

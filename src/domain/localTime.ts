@@ -31,6 +31,13 @@ const offsetOf = (at: Timestamp): string => (at.endsWith('Z') ? '+00:00' : at.sl
 
 export const instantOf = (at: Timestamp): number => Date.parse(at);
 
+/** That many seconds later, on the same offset. */
+export function shiftTimestamp(at: Timestamp, seconds: number): Timestamp {
+  const offset = offsetOf(at);
+  const offsetMs = -instantOf(`1970-01-01T00:00:00${offset}`);
+  return new Date(instantOf(at) + offsetMs + seconds * 1000).toISOString().replace('Z', offset);
+}
+
 export const toTimestamp = (moment: Date | number): Timestamp =>
   format(moment, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx");
 export const timestampNow = (): Timestamp => toTimestamp(Date.now());

@@ -6,7 +6,17 @@ import { optionalText } from './text';
 export const STEP_NOTE_LIMIT = 200;
 /** Steps share the dispute's storage key, which must stay readable on Android. */
 export const MAX_STEPS = 500;
-export const STEP_KINDS = ['office', 'center', 'visit', 'measurement', 'other'] as const;
+export const STEP_KINDS = [
+  'security',
+  'neighbour',
+  'office',
+  'building_committee',
+  'center',
+  'visit',
+  'measurement',
+  'dispute_committee',
+  'other',
+] as const;
 export type StepKind = (typeof STEP_KINDS)[number];
 
 const stepFieldsSchema = z.object({

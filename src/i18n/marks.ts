@@ -1,7 +1,7 @@
 import type { NoiseEvent } from '@/domain/event';
 import { signed, type Wording } from './wording';
 
-export const MARK_KINDS = ['manual', 'noMic', 'edited', 'offset'] as const;
+export const MARK_KINDS = ['tapped', 'manual', 'pasted', 'noMic', 'edited', 'offset'] as const;
 export type MarkKind = (typeof MARK_KINDS)[number];
 
 /** How an event differs from a plain, untouched measurement. */
@@ -12,20 +12,21 @@ export interface Mark {
 }
 
 /** The marks that the screens, the PDF and the CSV all show. */
-export function marksOf(event: NoiseEvent, { t, terms, dateTime, duration }: Wording): Mark[] {
-  const { source, original, dbOffset } = event;
+export function marksOf(event: NoiseEvent, { t, terms, dateTime, length }: Wording): Mark[] {
+  const { source, entry, original, dbOffset } = event;
   const marks: Mark[] = [];
   const add = (kind: MarkKind, detail?: string): void => {
     marks.push({ kind, label: terms.mark[kind], detail });
   };
 
-  if (source === 'manual')
-    add('manual', t('terms.mark.entered', { at: dateTime(event.createdAt) }));
+  if (source === 'manual' && entry === 'tapped') add('tapped');
+  else if (source === 'manual')
+    add(entry ?? 'manual', t('terms.mark.entered', { at: dateTime(event.createdAt) }));
   if (source === 'no_mic') add('noMic');
   if (event.edited) {
     const first = original && {
       at: dateTime(original.startedAt),
-      duration: duration(original.durationSec),
+      duration: length({ source, ...original }),
     };
     add('edited', first && t('terms.mark.first', first));
   }
@@ -34,4 +35,4 @@ export function marksOf(event: NoiseEvent, { t, terms, dateTime, duration }: Wor
 }
 
 export const markText = ({ label, detail }: Mark): string =>
-  detail ? `${label}: ${detail}` : label;
+  detail ? `${label}${label.includes(':') ? ',' : ':'} ${detail}` : label;

@@ -2,7 +2,8 @@ import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
 import type { TFunction } from 'i18next';
-import type { NoiseType } from '@/domain/event';
+import { episodeEnd, episodeStart, type Episode } from '@/domain/episodes';
+import { isOnce, type NoiseEvent, type NoiseType, type Room } from '@/domain/event';
 import { clockOf, dateOf, noonOf, type DateKey, type Timestamp } from '@/domain/localTime';
 import type { Pattern } from '@/domain/pattern';
 import type { Period } from '@/domain/period';
@@ -27,9 +28,14 @@ export interface Wording {
   period(period: Period, style?: DateStyle): string;
   /** "1 min 5 s" */
   duration(seconds: number, separator?: string): string;
+  /** An event's duration, or "once" if it has none. */
+  length(event: Pick<NoiseEvent, 'source' | 'durationSec'>, separator?: string): string;
+  /** "02:00–02:38" */
+  span(episode: Episode): string;
   /** A total, rounded: "12 minutes" or "under 1 minute". */
   minutes(seconds: number): string;
   type(type: NoiseType | null): string;
+  room(room: Room): string;
   sentence(pattern: Pattern): string;
 }
 
@@ -54,6 +60,15 @@ function createWording(language: Language): Wording {
   const dates: Record<string, string> = {};
   const date = (key: DateKey, style: DateStyle = 'full'): string =>
     (dates[style + key] ??= format(noonOf(key), dateFormat[style], { locale }));
+  const duration = (total: number, separator: string = ' '): string => {
+    const parts: string[] = [];
+    const hours = Math.floor(total / 3600);
+    const minutes = Math.floor(total / 60) % 60;
+    if (hours > 0) parts.push(hours + unit.hours);
+    if (minutes > 0) parts.push(minutes + unit.minutes);
+    if (total % 60 > 0 || total === 0) parts.push((total % 60) + unit.seconds);
+    return parts.join(separator);
+  };
 
   return {
     language,
@@ -69,20 +84,19 @@ function createWording(language: Language): Wording {
       from === to
         ? date(from, style)
         : t('terms.range', { from: date(from, style), to: date(to, style) }),
-    duration: (total, separator = ' ') => {
-      const parts: string[] = [];
-      const hours = Math.floor(total / 3600);
-      const minutes = Math.floor(total / 60) % 60;
-      if (hours > 0) parts.push(hours + unit.hours);
-      if (minutes > 0) parts.push(minutes + unit.minutes);
-      if (total % 60 > 0 || total === 0) parts.push((total % 60) + unit.seconds);
-      return parts.join(separator);
+    duration,
+    length: (event, separator) =>
+      isOnce(event) ? terms.once : duration(event.durationSec, separator),
+    span: (episode) => {
+      const [from, to] = [episodeStart(episode), episodeEnd(episode)].map(clockOf);
+      return from === to && episode.spanSec < 60 ? from : from + terms.spanMark + to;
     },
     minutes: (seconds) => {
       const count = wholeMinutes(seconds);
       return count === null ? t('terms.underMinute') : t('terms.minutes', { count });
     },
     type: (key) => type[key ?? 'none'],
+    room: (key) => terms.room[key],
     sentence: ({ startHour, percent, lean }) =>
       t(`terms.pattern.${lean ?? 'plain'}`, {
         percent,

@@ -11,10 +11,14 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 export const STEP_ICONS: Record<StepKind, IconName> = {
+  security: 'shield',
+  neighbour: 'chatbubble-ellipses',
   office: 'business',
+  building_committee: 'home',
   center: 'call',
   visit: 'people',
   measurement: 'speedometer',
+  dispute_committee: 'library',
   other: 'flag',
 };
 

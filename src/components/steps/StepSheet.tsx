@@ -15,7 +15,7 @@ import { DateField } from '../common/DateField';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { Button } from '../ui/Button';
 import { Choice } from '../ui/Choice';
-import { Sheet } from '../ui/Overlay';
+import { Sheet } from '../ui/Sheet';
 import { STEP_ICONS } from './StepRow';
 
 interface StepSheetProps {

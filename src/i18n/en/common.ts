@@ -29,6 +29,7 @@ export const state = {
 
 export const invalid = {
   required: 'This can’t be empty.',
+  invisible: 'This has only invisible characters. Type at least one that shows.',
   tooLong: 'Use {{limit}} characters or fewer.',
   notDate: 'Choose a real date.',
   notNumber: 'Enter a number, such as 3.',
@@ -36,6 +37,7 @@ export const invalid = {
   levelRange: 'Enter a level from 0 to 120.',
   durationRange: 'The duration must be from 1 s to {{limit}}.',
   future: 'The start time can’t be in the future.',
+  futureEnd: 'The noise can’t end in the future. Shorten it, or start it earlier.',
   futureDate: 'The date can’t be in the future.',
   tooEarly: 'The earliest date is {{limit}}, 365 days before the dispute’s start.',
   periodOrder: 'The start date must be on or before the end date.',

@@ -38,6 +38,8 @@ export const document = {
   },
   legend: {
     title: 'Marks in the tables',
+    tapped: 'Logged with one tap as it was heard. Not measured.',
+    pasted: 'Copied from earlier notes. Not measured.',
     manual: 'Entered by hand, not measured. The time of entry is given.',
     edited: 'The start or duration was changed later. The first values are given.',
     noMic: 'Timed as it happened, but the microphone gave no level.',

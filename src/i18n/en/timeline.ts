@@ -13,7 +13,7 @@ export const timeline = {
   max: 'max {{level}} dB (reference)',
   levels: 'Peak {{peak}} · avg {{avg}} dB (reference)',
   manual: 'Manual entry, not measured',
-  noMic: 'No microphone, not measured',
+  noMic: 'No level measured',
   stopSelecting: 'End selection',
   search: 'Search memos',
   filters: 'Filters',

@@ -31,6 +31,7 @@ export const state: Translation<typeof en.state> = {
 
 export const invalid: Translation<typeof en.invalid> = {
   required: '필수 입력 항목입니다.',
+  invisible: '보이지 않는 문자만 있습니다. 보이는 글자를 한 자 이상 입력해 주세요.',
   tooLong: '{{limit}}자 이내로 입력해 주세요.',
   notDate: '올바른 날짜를 선택해 주세요.',
   notNumber: '숫자로 입력해 주세요. (예: 3)',
@@ -38,6 +39,7 @@ export const invalid: Translation<typeof en.invalid> = {
   levelRange: '0부터 120 사이의 값을 입력해 주세요.',
   durationRange: '지속 시간은 1초 이상 {{limit}} 이하여야 합니다.',
   future: '미래 시각은 입력할 수 없습니다.',
+  futureEnd: '끝나는 시각이 미래일 수 없습니다. 지속 시간을 줄이거나 시작 시각을 앞당겨 주세요.',
   futureDate: '미래 날짜는 입력할 수 없습니다.',
   tooEarly: '분쟁 시작일의 365일 전인 {{limit}}부터 입력할 수 있습니다.',
   periodOrder: '시작일은 종료일보다 늦을 수 없습니다.',

@@ -9,7 +9,7 @@ export const document: Translation<typeof english> = {
     part: '{{parts}}권-중-{{part}}권',
   },
   fact: {
-    source: '소음 발생원',
+    source: '소음 발생 위치(추정)',
     reporter: '작성자',
     period: '기록 기간',
     generated: '작성일',
@@ -45,6 +45,8 @@ export const document: Translation<typeof english> = {
   },
   legend: {
     title: '비고 표시 안내',
+    tapped: '들은 즉시 버튼을 눌러 기록했으며, 측정하지 않았습니다.',
+    pasted: '예전 메모에서 옮겼으며, 측정하지 않았습니다.',
     manual: '측정 없이 직접 입력한 기록입니다. 입력한 시각을 함께 적었습니다.',
     edited: '시작 시각이나 지속 시간을 나중에 고친 기록입니다. 최초 값을 함께 적었습니다.',
     noMic: '발생 당시 시간은 재었으나 소음 크기는 측정하지 못한 기록입니다.',
@@ -65,7 +67,7 @@ export const document: Translation<typeof english> = {
     step: '조치 및 내용',
   },
   blank: { name: '성명', address: '주소', contact: '연락처', signature: '서명' },
-  steps: '조치 경과',
+  steps: '대응 경과',
   entries: '소음 발생 내역',
   continued: '{{title}} (계속)',
   page: '{{page}} / {{pages}} 쪽',

@@ -10,7 +10,7 @@ export const errors: Translation<typeof en.errors> = {
   storeFull: '저장 공간이 부족해 저장하지 못했습니다. 공간을 확보한 뒤 다시 시도해 주세요.',
   disputeGone: '분쟁이 삭제되어 저장하지 못했습니다.',
   tooManySteps:
-    '조치는 분쟁마다 {{steps}}건까지 저장할 수 있습니다. 기존 조치를 먼저 삭제해 주세요.',
+    '대응 기록은 분쟁마다 {{steps}}건까지 저장할 수 있습니다. 기존 대응 기록을 먼저 삭제해 주세요.',
   printFailed: 'PDF를 만들지 못했습니다. 저장 공간을 확인하거나 기간을 줄여 주세요.',
   printTimeout: 'PDF를 만드는 데 시간이 너무 오래 걸립니다. 다시 시도하거나 기간을 줄여 주세요.',
   backupTooLarge: '기록이 백업 한도인 100MB를 넘습니다. 지난 분쟁을 내보낸 뒤 삭제해 주세요.',

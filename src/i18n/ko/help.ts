@@ -3,7 +3,7 @@ import type * as en from '../en/help';
 
 export const help: Translation<typeof en.help> = {
   title: '도움말',
-  link: '상담·중재 센터',
+  link: '이웃사이센터',
   linkHelp: '전화, 온라인 상담, 공식 측정 안내',
   operator: '{{operator}}에서 운영하는 층간소음 상담·중재 기관입니다.',
   hours: '평일 {{opens}}~{{closes}}',

@@ -3,6 +3,7 @@ export * from './common';
 export * from './document';
 export * from './errors';
 export * from './help';
+export * from './notes';
 export * from './record';
 export * from './report';
 export * from './setup';

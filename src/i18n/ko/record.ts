@@ -4,12 +4,12 @@ import type * as en from '../en/record';
 export const record: Translation<typeof en.record> = {
   title: '기록',
   start: '측정 시작',
-  stop: '정지',
+  stop: '측정 종료',
   heard: '방금 들렸어요',
   hint: '소음이 들리면 버튼을 누르세요',
   today: '오늘 {{count, number}}건',
   measuring: '측정 중',
-  listening: '소리를 듣는 중…',
+  listening: '측정 준비 중…',
   timingOnly: '소음 크기 없이 시간만 기록 중',
   logged: '{{time}}에 기록했습니다',
   undo: '기록 취소',
@@ -28,7 +28,7 @@ export const record: Translation<typeof en.record> = {
 
 export const sheet: Translation<typeof en.sheet> = {
   saved: '소음을 기록했습니다',
-  limit: '5분이 되어 기록했습니다',
+  limit: '5분이 지나 자동 저장했습니다',
   failed: '아직 저장되지 않았습니다',
   skip: '건너뛰기',
   keepMeasuring: '이어서 측정',

@@ -47,7 +47,7 @@ export const report: Translation<typeof en.report> = {
   memos: '메모 포함',
   withMemos: '메모 포함',
   withoutMemos: '메모 제외',
-  steps: '조치 경과 포함',
+  steps: '대응 경과 포함',
   stepsHelp: '종료일까지의 모든 조치와 그 내용',
   reporter: '작성자 표시 (선택)',
   reporterHint: '예: 1103호 거주자',

@@ -1,0 +1,1 @@
+export const notes = { title: 'Paste notes' } as const;
