@@ -6,7 +6,7 @@ const layers = [
   ['app'],
   ['src/components'],
   ['src/hooks'],
-  ['src/stores', 'src/services', 'src/report', 'src/backup'],
+  ['src/stores', 'src/services', 'src/capture', 'src/report', 'src/backup', 'src/notes'],
   ['src/storage', 'src/device', 'src/i18n'],
   ['src/lib', 'src/theme'],
   ['src/domain'],

@@ -6,7 +6,6 @@ import { settingsSchema } from '@/domain/settings';
 import type { Step } from '@/domain/step';
 
 export const BACKUP_FORMAT = 'noise-log-backup';
-export const BACKUP_VERSION = 1;
 export const MAX_BACKUP_MB = 100;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1_000_000;
 
@@ -14,6 +13,9 @@ export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1_000_000;
 export const portableSettingsSchema = settingsSchema.pick({
   activeDisputeId: true,
   reporterLabel: true,
+  diaryName: true,
+  diaryContact: true,
+  diaryAddress: true,
   includeMemosDefault: true,
   language: true,
   reportLanguage: true,

@@ -7,20 +7,15 @@ import { timestampSchema } from '@/domain/localTime';
 import { stepSchema } from '@/domain/step';
 import { inBatches, pacer, type Job } from '@/lib/job';
 import { byteLength, parseJson } from '@/lib/json';
-import {
-  BACKUP_FORMAT,
-  BACKUP_VERSION,
-  MAX_BACKUP_BYTES,
-  portableSettingsSchema,
-  type Backup,
-} from './format';
+import { FORMAT_VERSION, migrate } from '@/storage/migrations';
+import { BACKUP_FORMAT, MAX_BACKUP_BYTES, portableSettingsSchema, type Backup } from './format';
 import { InvalidBackupError, type InvalidField, type RecordKind } from './invalidBackup';
 
 const BOM_BYTES = 3;
 
 const labelSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number().catch(0) });
 const envelopeSchema = z.object({
-  version: z.literal(BACKUP_VERSION),
+  version: z.literal(FORMAT_VERSION),
   exportedAt: timestampSchema,
   disputes: z.array(z.unknown()),
   events: z.array(z.unknown()),
@@ -49,11 +44,11 @@ function openEnvelope(fileText: string, size: number): z.infer<typeof envelopeSc
       value === undefined && text[0] === '{' && wasOurs ? 'cutOff' : 'foreign',
     );
   }
-  if (label.version > BACKUP_VERSION) throw new InvalidBackupError('newer');
+  if (label.version > FORMAT_VERSION) throw new InvalidBackupError('newer');
   // A byte that is not UTF-8 arrives as this three-byte character, and would garble a memo.
   if (text.includes('\ufffd') && ![0, BOM_BYTES].includes(size - byteLength(fileText)))
     throw new InvalidBackupError('encoding');
-  return check(envelopeSchema, value);
+  return check(envelopeSchema, migrate(value));
 }
 
 /** Checks the whole file. Rejects with a `InvalidBackupError` that names the first thing wrong. */

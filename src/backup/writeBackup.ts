@@ -6,8 +6,9 @@ import { dateOf, timestampNow, type Timestamp } from '@/domain/localTime';
 import type { Step } from '@/domain/step';
 import { inBatches, pacer, stageOf, type Job } from '@/lib/job';
 import { byteLength } from '@/lib/json';
+import { FORMAT_VERSION } from '@/storage/migrations';
 import type { Repository } from '@/storage/repository';
-import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_BYTES, portableSettingsSchema } from './format';
+import { BACKUP_FORMAT, MAX_BACKUP_BYTES, portableSettingsSchema } from './format';
 
 export interface WrittenBackup {
   file: LocalFile;
@@ -44,7 +45,7 @@ export async function writeBackup(
       if (bytes > MAX_BACKUP_BYTES) throw new AppError('backupTooLarge');
       append(text);
     };
-    const label = { format: BACKUP_FORMAT, version: BACKUP_VERSION, exportedAt };
+    const label = { format: BACKUP_FORMAT, version: FORMAT_VERSION, exportedAt };
     write(`${JSON.stringify({ ...label, disputes }).slice(0, -1)},"events":[\n`);
     await inBatches(events, pacer(stageOf(job, 0.3, 1)), (batch, start) =>
       write((start > 0 ? ',\n' : '') + batch.map((event) => JSON.stringify(event)).join(',\n')),

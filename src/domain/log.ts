@@ -1,7 +1,6 @@
 import { compareEvents, type NoiseEvent } from './event';
 import { dateOf, type DateKey } from './localTime';
 import type { Period } from './period';
-import { withoutRecord } from './record';
 
 /** A dispute's events, or the newest of them. */
 export interface EventLog {
@@ -64,6 +63,6 @@ export function logWith(log: EventLog, saved: readonly NoiseEvent[]): EventLog {
   };
 }
 
-export function logWithout(log: EventLog, eventId: string): EventLog {
-  return { ...log, events: withoutRecord(log.events, eventId) };
+export function logWithout(log: EventLog, ids: ReadonlySet<string>): EventLog {
+  return { ...log, events: log.events.filter(({ id }) => !ids.has(id)) };
 }

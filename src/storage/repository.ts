@@ -1,3 +1,4 @@
+import type { Checkpoint } from '@/domain/checkpoint';
 import type { Dispute } from '@/domain/dispute';
 import type { NoiseEvent } from '@/domain/event';
 import type { DateKey } from '@/domain/localTime';
@@ -35,15 +36,24 @@ export interface Repository {
   deleteDispute(disputeId: string): Promise<void>;
 
   listEvents(disputeId: string, window?: RecentWindow): Promise<EventLog>;
+  /** Reads no page. */
+  countEvents(disputeId: string): Promise<number>;
   saveEvent(event: NoiseEvent): Promise<void>;
   /** All or none. */
   saveEvents(disputeId: string, events: readonly NoiseEvent[], job?: Job): Promise<void>;
-  deleteEvent(event: NoiseEvent): Promise<void>;
+  /** All or none. */
+  deleteEvents(disputeId: string, events: readonly NoiseEvent[]): Promise<void>;
+  /** Takes events out of a dispute, and saves them in the one that they now name. */
+  moveEvents(fromDisputeId: string, moved: readonly NoiseEvent[]): Promise<void>;
 
   /** Oldest first. */
   listSteps(disputeId: string): Promise<readonly Step[]>;
   saveSteps(disputeId: string, steps: readonly Step[]): Promise<void>;
   deleteStep(step: Step): Promise<void>;
+
+  loadCheckpoint(): Promise<Checkpoint | null>;
+  /** Null removes it. */
+  saveCheckpoint(checkpoint: Checkpoint | null): Promise<void>;
 
   deleteAll(): Promise<void>;
 }

@@ -40,7 +40,7 @@ describe('on a store that fails', () => {
 
   test('Timeline and Report say how many records can’t be read, and recording goes on', async () => {
     const [key] = store.pageKeys();
-    const lost = JSON.parse(store.values.get(key)).length;
+    const lost = JSON.parse(store.values.get(key)).events.length;
     store.values.set(key, '[{"id');
     await launch({ repository: store.launch() });
     await tap('Just heard it');
@@ -63,7 +63,7 @@ describe('on a store that fails', () => {
   });
 
   test('a newer store asks for an update', async () => {
-    store.values.set('noiselog:settings', '{"version":2}');
+    store.values.set('noiselog:settings', '{"version":99}');
     await launch({ repository: store.launch() });
     see(/Update the app/);
   });

@@ -69,7 +69,7 @@ export const aReport = ({ events = [anEvent()], ...fields }: Partial<ReportReque
 /** A backup file's contents, with only the keys that the format requires. */
 export const aBackup = (fields = {}) => ({
   format: 'noise-log-backup',
-  version: 1,
+  version: 2,
   exportedAt: CREATED,
   disputes: [aDispute()],
   events: [],

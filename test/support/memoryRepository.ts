@@ -9,6 +9,7 @@ export function memoryRepository({ disputes = [], events = [], steps = [], setti
   const byId = (records) => new Map(records.map((record) => [record.id, record]));
   const maps = { disputes: byId(disputes), events: byId(events), steps: byId(steps) };
   let current = { ...DEFAULT_SETTINGS, ...settings };
+  let checkpoint = null;
   const within = (map, id) => [...map.values()].filter(({ disputeId }) => disputeId === id);
   const put = (map, records) => records.forEach((record) => map.set(record.id, record));
   const write =
@@ -37,13 +38,18 @@ export function memoryRepository({ disputes = [], events = [], steps = [], setti
     }),
     saveEvent: write((event) => put(maps.events, [event])),
     saveEvents: write((_id, saved) => put(maps.events, saved)),
-    deleteEvent: write(({ id }) => void maps.events.delete(id)),
+    countEvents: async (id) => within(maps.events, id).length,
+    deleteEvents: write((_id, deleted) => deleted.forEach(({ id }) => maps.events.delete(id))),
+    moveEvents: write((_id, moved) => put(maps.events, moved)),
+    loadCheckpoint: async () => checkpoint,
+    saveCheckpoint: write((saved) => void (checkpoint = saved)),
     listSteps: async (id) => within(maps.steps, id).sort(compareSteps),
     saveSteps: write((_id, saved) => put(maps.steps, saved)),
     deleteStep: write(({ id }) => void maps.steps.delete(id)),
     deleteAll: write(() => {
       Object.values(maps).forEach((map) => map.clear());
       current = DEFAULT_SETTINGS;
+      checkpoint = null;
     }),
   };
   return repository;

@@ -7,8 +7,8 @@ import { describeError } from '@/i18n/errors';
 import { useIsMeasuring } from '@/stores/capture.store';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
 import { Row } from '../ui/Layout';
-import { Dialog } from '../ui/Overlay';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 

@@ -11,7 +11,7 @@ import { readingText } from '../events/readingText';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
 import { TitleAndDetail } from '../ui/ListItem';
-import { Sheet } from '../ui/Overlay';
+import { Sheet } from '../ui/Sheet';
 
 function DraftSheet({ draft }: { draft: Draft }): ReactNode {
   const words = useWording();

@@ -8,7 +8,7 @@ import { useIsMeasuring } from '@/stores/capture.store';
 import { DisputePicker } from '../disputes/DisputePicker';
 import { Chip } from '../ui/Chip';
 import { Row } from '../ui/Layout';
-import { Sheet } from '../ui/Overlay';
+import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
 function TodayCount({ disputeId }: { disputeId: string }): ReactNode {

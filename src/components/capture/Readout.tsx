@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { NoiseEvent } from '@/domain/event';
 import { clockOf } from '@/domain/localTime';
-import { useDeleteEvent } from '@/hooks/mutations/useEventWrites';
+import { useDeleteEvents } from '@/hooks/mutations/useEventWrites';
 import { useSettings } from '@/hooks/queries/useSettings';
 import { useDisputePrompt } from '@/hooks/useDisputePrompt';
 import { useWording } from '@/hooks/useWording';
@@ -16,7 +16,7 @@ import { LevelTrace, LiveLevel } from './LiveLevel';
 
 function Receipt({ event }: { event: NoiseEvent }): ReactNode {
   const { t } = useWording();
-  const remove = useDeleteEvent();
+  const remove = useDeleteEvents();
   // Undo asks nothing, so it is offered only while all it can cost is one tap.
   const canUndo = event.source === 'manual' && event.updatedAt === event.createdAt;
   return (
@@ -34,7 +34,7 @@ function Receipt({ event }: { event: NoiseEvent }): ReactNode {
             variant="ghost"
             icon="arrow-undo-outline"
             title={t('record.undo')}
-            onPress={() => remove.mutate(event)}
+            onPress={() => remove.mutate([event])}
           />
         )}
         <Button

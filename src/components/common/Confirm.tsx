@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { Write } from '@/hooks/mutations/useWrite';
 import { useWording } from '@/hooks/useWording';
 import { Button } from '../ui/Button';
-import { Dialog } from '../ui/Overlay';
+import { Dialog } from '../ui/Dialog';
 import { Text } from '../ui/Text';
 import { ErrorBanner } from './ErrorBanner';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useShareFlow, type MakeFiles } from '@/hooks/useShareFlow';
 import { useWording } from '@/hooks/useWording';
 import { Button } from '../ui/Button';
-import { Dialog } from '../ui/Overlay';
+import { Dialog } from '../ui/Dialog';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { ErrorBanner } from './ErrorBanner';

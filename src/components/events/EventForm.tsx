@@ -11,7 +11,7 @@ import {
   toFormValues,
 } from '@/domain/editing';
 import { maxDurationOf, type NoiseEvent } from '@/domain/event';
-import { useDeleteEvent, useSaveEvents } from '@/hooks/mutations/useEventWrites';
+import { useDeleteEvents, useSaveEvents } from '@/hooks/mutations/useEventWrites';
 import { useWording } from '@/hooks/useWording';
 import { goBack } from '@/lib/navigation';
 import { DeleteButton } from '../common/Confirm';
@@ -31,7 +31,7 @@ interface EventFormProps {
 export function EventForm({ dispute, event }: EventFormProps): ReactNode {
   const { t } = useWording();
   const save = useSaveEvents();
-  const remove = useDeleteEvent();
+  const remove = useDeleteEvents();
   // One identity for the life of the form, so that a retry can't add a second event.
   const [newId] = useState(() => uuid());
   const { control, handleSubmit, setValues, formState } = useForm({
@@ -73,7 +73,7 @@ export function EventForm({ dispute, event }: EventFormProps): ReactNode {
           title={t('event.delete')}
           question={t('event.confirmDelete')}
           write={remove}
-          target={event}
+          target={[event]}
         />
       )}
       <FormExit isDirty={isDirty} isDone={save.isSuccess || remove.isSuccess} onDone={goBack} />

@@ -3,7 +3,7 @@ import { useDeleteAll } from '@/hooks/mutations/useDeleteAll';
 import { useWording } from '@/hooks/useWording';
 import { useIsMeasuring } from '@/stores/capture.store';
 import { Button } from '../ui/Button';
-import { Dialog } from '../ui/Overlay';
+import { Dialog } from '../ui/Dialog';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 

@@ -4,7 +4,7 @@ import { useToday } from '@/hooks/useToday';
 import { useWording } from '@/hooks/useWording';
 import { DateField } from '../common/DateField';
 import { Field } from '../ui/Field';
-import { Sheet } from '../ui/Overlay';
+import { Sheet } from '../ui/Sheet';
 
 interface JumpSheetProps {
   /** False while older dates are still being read. */

@@ -12,7 +12,7 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Layout';
-import { Sheet } from '../ui/Overlay';
+import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
 interface SelectionBarProps {

@@ -9,12 +9,12 @@ import { Row } from './Layout';
 import { ModalLayer, type ModalLayerProps } from './ModalLayer';
 import { Text } from './Text';
 
-interface OverlayProps extends ModalLayerProps {
+export interface OverlayProps extends ModalLayerProps {
   /** They stay in view, above the keyboard, while the rest scrolls. */
   actions?: readonly ButtonProps[];
 }
 
-function Overlay({
+export function Overlay({
   kind,
   actions,
   children,
@@ -76,9 +76,6 @@ function Overlay({
     </ModalLayer>
   );
 }
-
-export const Sheet = (props: OverlayProps): ReactNode => <Overlay {...props} kind="sheet" />;
-export const Dialog = (props: OverlayProps): ReactNode => <Overlay {...props} kind="dialog" />;
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'center' },

@@ -9,6 +9,7 @@ export const keys = {
   microphone: ['microphone'],
   inDispute: (id: string): QueryKey => ['dispute', id],
   steps: (id: string): QueryKey => ['dispute', id, 'steps'],
+  count: (id: string): QueryKey => ['dispute', id, 'count'],
   logs: (id: string): QueryKey => ['dispute', id, 'log'],
   log: (id: string, span: LogSpan): QueryKey => ['dispute', id, 'log', span],
 };

@@ -2,6 +2,7 @@ import type { NoiseEvent } from '@/domain/event';
 import { dateOf } from '@/domain/localTime';
 import {
   encodeManifest,
+  encodePage,
   MANIFEST_PREFIX,
   pageKey,
   type DisputeManifest,
@@ -41,7 +42,7 @@ export class DisputeStore {
         const serial = this.nextSerial++;
         written.push(serial);
         this.stored.add(serial);
-        await this.store.setItem(pageKey(this.disputeId, serial), JSON.stringify(events));
+        await this.store.setItem(pageKey(this.disputeId, serial), encodePage(events));
         const from = dateOf(events[0].startedAt);
         const to = dateOf(events[events.length - 1].startedAt);
         return { serial, from, to, count: events.length };

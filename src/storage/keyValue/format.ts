@@ -1,16 +1,17 @@
 import { z } from 'zod';
 import { AppError } from '@/domain/appError';
+import { checkpointSchema, type Checkpoint } from '@/domain/checkpoint';
 import { disputeSchema, type Dispute } from '@/domain/dispute';
 import { eventSchema, type NoiseEvent } from '@/domain/event';
 import { dateKeySchema } from '@/domain/localTime';
 import { settingsSchema, type Settings } from '@/domain/settings';
 import { stepSchema, type Step } from '@/domain/step';
 import { parseJson } from '@/lib/json';
-
-const VERSION = 1;
+import { FORMAT_VERSION, migrate } from '../migrations';
 
 export const KEY_PREFIX = 'noiselog:';
 export const SETTINGS_KEY = `${KEY_PREFIX}settings`;
+export const CHECKPOINT_KEY = `${KEY_PREFIX}checkpoint`;
 export const MANIFEST_PREFIX = `${KEY_PREFIX}dispute:`;
 export const PAGE_PREFIX = `${KEY_PREFIX}page:`;
 export const pageKey = (disputeId: string, serial: number): string =>
@@ -29,9 +30,11 @@ const pageRefSchema = z.object({
 });
 export type PageRef = z.infer<typeof pageRefSchema>;
 
-const versioned = z.object({ version: z.literal(VERSION) });
-const newerSchema = z.object({ version: z.number().gt(VERSION) });
+const versioned = z.object({ version: z.literal(FORMAT_VERSION) });
+const newerSchema = z.object({ version: z.number().gt(FORMAT_VERSION) });
 const storedSettingsSchema = versioned.extend({ settings: settingsSchema });
+const storedCheckpointSchema = versioned.extend(checkpointSchema.shape);
+const storedPageSchema = versioned.extend({ events: z.custom<unknown[]>(Array.isArray) });
 const storedManifestSchema = z.compile(
   versioned.extend({
     dispute: disputeSchema,
@@ -69,14 +72,14 @@ function partitionValid<T>(entries: readonly unknown[], schema: z.ZodType<T>): P
 }
 
 function decodeVersioned<T>(text: string | null, schema: z.ZodType<T>): T | undefined {
-  const value = parseJson(text ?? '');
+  const value = migrate(parseJson(text ?? ''));
   const { data } = schema.safeParse(value);
   if (!data && newerSchema.safeParse(value).success) throw new AppError('storeNewer');
   return data;
 }
 
 export const encodeSettings = (settings: Settings): string =>
-  JSON.stringify({ version: VERSION, settings });
+  JSON.stringify({ version: FORMAT_VERSION, settings });
 
 export function decodeSettings(text: string | null): Settings {
   const stored = decodeVersioned(text, storedSettingsSchema);
@@ -85,7 +88,7 @@ export function decodeSettings(text: string | null): Settings {
 }
 
 export const encodeManifest = (manifest: DisputeManifest): string =>
-  JSON.stringify({ version: VERSION, ...manifest });
+  JSON.stringify({ version: FORMAT_VERSION, ...manifest });
 
 export function decodeManifest(text: string | null): DisputeManifest {
   const stored = decodeVersioned(text, storedManifestSchema);
@@ -101,8 +104,17 @@ export function decodeManifest(text: string | null): DisputeManifest {
   };
 }
 
-/** A page that is not even a list gives nothing; its count in the manifest says what is missing. */
+export const encodeCheckpoint = (checkpoint: Checkpoint): string =>
+  JSON.stringify({ version: FORMAT_VERSION, ...checkpoint });
+
+export const decodeCheckpoint = (text: string | null): Checkpoint | null =>
+  decodeVersioned(text, storedCheckpointSchema) ?? null;
+
+export const encodePage = (events: readonly NoiseEvent[]): string =>
+  JSON.stringify({ version: FORMAT_VERSION, events });
+
+/** A page with no list of events gives nothing; its count in the manifest says what is missing. */
 export function decodePage(text: string | null): Partition<NoiseEvent> {
-  const entries = parseJson(text ?? '');
-  return partitionValid(Array.isArray(entries) ? entries : [], eventSchema);
+  const { data } = storedPageSchema.safeParse(migrate(parseJson(text ?? '')));
+  return partitionValid(data?.events ?? [], eventSchema);
 }

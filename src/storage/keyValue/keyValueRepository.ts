@@ -8,7 +8,14 @@ import { compareSteps, MAX_STEPS, stepSchema } from '@/domain/step';
 import { pacer, stageOf } from '@/lib/job';
 import type { Repository } from '../repository';
 import type { DisputeStore } from './disputeStore';
-import { MANIFEST_PREFIX, KEY_PREFIX, SETTINGS_KEY } from './format';
+import {
+  CHECKPOINT_KEY,
+  decodeCheckpoint,
+  encodeCheckpoint,
+  MANIFEST_PREFIX,
+  KEY_PREFIX,
+  SETTINGS_KEY,
+} from './format';
 import { LogChange } from './logChange';
 import { readLog } from './readLog';
 import { withErrorCodes, type KeyValueStore } from './store';
@@ -45,7 +52,7 @@ export function createKeyValueRepository(backing: KeyValueStore): Repository {
       }),
     );
 
-  return {
+  const repository: Repository = {
     loadSettings: () => withIndex(({ settings }) => settings),
     saveSettings: (changes) =>
       withIndex((index) =>
@@ -77,6 +84,12 @@ export function createKeyValueRepository(backing: KeyValueStore): Repository {
 
     listEvents: async (disputeId, window) =>
       readLog(await withDisputeStore(disputeId, (disputeStore) => disputeStore), window),
+    countEvents: (disputeId) =>
+      withDisputeStore(disputeId, ({ manifest }) =>
+        manifest
+          ? manifest.pages.reduce((sum, { count }) => sum + count, manifest.events.length)
+          : 0,
+      ),
     // No pacing here: Android runs no timers in the background, where a measurement may end.
     saveEvent: (event) =>
       change(event.disputeId, async (draft) => {
@@ -88,7 +101,14 @@ export function createKeyValueRepository(backing: KeyValueStore): Repository {
         await draft.takeOutAll(events, pacer(stageOf(job, 0, 0.3)));
         await draft.addAll(events, pacer(stageOf(job, 0.3, 1)));
       }),
-    deleteEvent: (event) => change(event.disputeId, (draft) => draft.takeOutOne(event, 'delete')),
+    deleteEvents: (disputeId, events) =>
+      change(disputeId, async (draft) => {
+        for (const event of events) await draft.takeOutOne(event, 'delete');
+      }),
+    moveEvents: async (fromDisputeId, moved) => {
+      await repository.saveEvents(moved[0].disputeId, moved);
+      await repository.deleteEvents(fromDisputeId, moved);
+    },
 
     listSteps: (disputeId) => withDisputeStore(disputeId, ({ manifest }) => manifest?.steps ?? []),
     saveSteps: (disputeId, saved) =>
@@ -102,10 +122,19 @@ export function createKeyValueRepository(backing: KeyValueStore): Repository {
         draft.manifest = { ...draft.manifest, steps: withoutRecord(draft.manifest.steps, step.id) };
       }),
 
+    loadCheckpoint: async () => decodeCheckpoint(await store.getItem(CHECKPOINT_KEY)),
+    saveCheckpoint: (checkpoint) =>
+      storeLock.runExclusive(() =>
+        checkpoint
+          ? store.setItem(CHECKPOINT_KEY, encodeCheckpoint(checkpoint))
+          : store.removeItem(CHECKPOINT_KEY),
+      ),
+
     deleteAll: () =>
       storeLock.runExclusive(async () => {
         opened = undefined;
         for (const key of inWipeOrder(await store.getAllKeys())) await store.removeItem(key);
       }),
   };
+  return repository;
 }

@@ -16,14 +16,14 @@ test.each(Object.keys(DAMAGE))(
   async (kind) => {
     const store = await storeWith(events);
     const key = store.pageKeys()[1];
-    const lost = JSON.parse(store.values.get(key)).length;
+    const lost = JSON.parse(store.values.get(key)).events.length;
     DAMAGE[kind](store, key);
     const damaged = store.values.get(key);
 
     const repository = store.launch();
     await repository.saveEvent(anEvent({ startedAt: events[450].startedAt }));
     await repository.saveEvents(DISPUTE_ID, [revised(events[0], { type: 'pet' })]);
-    await repository.deleteEvent(events[1]);
+    await repository.deleteEvents(DISPUTE_ID, [events[1]]);
 
     const log = await store.launch().listEvents(DISPUTE_ID);
     expect(log.unreadable).toBe(lost);
@@ -36,7 +36,7 @@ test.each(Object.keys(DAMAGE))(
 test('a delete is not acknowledged while its page can’t be read', async () => {
   const store = await storeWith(events);
   DAMAGE.unreadable(store, store.pageKeys()[0]);
-  await expect(store.launch().deleteEvent(events[0])).rejects.toMatchObject({
+  await expect(store.launch().deleteEvents(DISPUTE_ID, [events[0]])).rejects.toMatchObject({
     code: 'storeUnreadable',
   });
 });
@@ -46,7 +46,7 @@ test('an invalid entry costs only itself, and outlives a rewrite of its page', a
   for (const key of [MANIFEST, store.pageKeys()[0]]) {
     store.values.set(key, store.values.get(key).replace('"durationSec":10', '"durationSec":"odd"'));
   }
-  await store.launch().deleteEvent(events[5]);
+  await store.launch().deleteEvents(DISPUTE_ID, [events[5]]);
 
   const log = await store.launch().listEvents(DISPUTE_ID);
   expect([log.events.length, log.unreadable]).toEqual([1497, 2]);
@@ -103,7 +103,7 @@ test.each([MANIFEST, 'noiselog:settings'])(
   'a store is left untouched when %s is from a newer version',
   async (key) => {
     const store = await storeWith(events);
-    store.values.set(key, '{"version":2}');
+    store.values.set(key, '{"version":99}');
     const repository = store.launch();
     await expect(repository.listDisputes()).rejects.toMatchObject({ code: 'storeNewer' });
     await expect(repository.saveSettings({ dbOffset: 1 })).rejects.toMatchObject({

@@ -49,7 +49,7 @@ function callFor({ kind, disputeId, startedAt, times, pick }, { disputes, events
   if (kind === 'step') return ['saveSteps', disputeId, [aStep({ disputeId })]];
   if (kind === 'saveMany' || !picked) return ['saveEvents', disputeId, times.map(fresh)];
   if (kind === 'edit') return ['saveEvent', revised(picked, { startedAt })];
-  if (kind === 'delete') return ['deleteEvent', picked];
+  if (kind === 'delete') return ['deleteEvents', disputeId, [picked]];
   if (kind === 'save') return ['saveEvent', fresh(startedAt)];
   const some = own.filter((_, index) => (index + pick) % 17 === 0);
   return ['saveEvents', disputeId, some.map((event) => revised(event, { type: 'pet' }))];

@@ -69,8 +69,8 @@ test('after a delete or an edit, no key holds the old text', async () => {
   const step = aStep({ note: 'secret-step.' });
   const store = await storeWith(events, [step]);
   const repository = store.launch();
-  await repository.deleteEvent(events[3]);
-  await repository.deleteEvent(events[999]);
+  await repository.deleteEvents(DISPUTE_ID, [events[3]]);
+  await repository.deleteEvents(DISPUTE_ID, [events[999]]);
   await repository.saveEvent(revised(events[500], { memo: null }));
   await repository.deleteStep(step);
   expect(everything(store)).not.toMatch(/secret-(3|999|500|step)\./);

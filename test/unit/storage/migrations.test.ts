@@ -1,0 +1,59 @@
+import { revised } from '@/domain/record';
+import { aBackup, aDispute, anEvent, DISPUTE_ID } from '../../support/builders';
+import { contentsOf, PhoneStore } from '../../support/phoneStore';
+import { restore } from '../../support/transfer';
+
+const at = (clock) => `2026-03-02T${clock}+09:00`;
+const manual = (start, created, fields = {}) =>
+  anEvent({
+    source: 'manual',
+    durationSec: 1,
+    startedAt: at(start),
+    createdAt: at(created),
+    ...fields,
+  });
+const events = [
+  manual('01:00:07.120', '01:00:07.123'),
+  manual('02:00:00.000', '02:00:41.000'),
+  manual('03:00:00.000', '03:00:00.400', { durationSec: 60 }),
+  manual('04:00:00.000', '04:05:09.501', {
+    durationSec: 600,
+    edited: true,
+    original: { startedAt: at('04:05:09.500'), durationSec: 1 },
+  }),
+];
+const ENTRIES = ['tapped', undefined, undefined, 'tapped'];
+const entriesIn = async (repository) =>
+  (await contentsOf(repository)).events.map(({ entry }) => entry);
+
+const versionOneStore = () =>
+  new PhoneStore({
+    [`noiselog:page:${DISPUTE_ID}:1`]: JSON.stringify(events.slice(0, 2)),
+    [`noiselog:dispute:${DISPUTE_ID}`]: JSON.stringify({
+      version: 1,
+      dispute: aDispute(),
+      pages: [{ serial: 1, from: '2026-03-02', to: '2026-03-02', count: 2 }],
+      events: events.slice(2),
+    }),
+  });
+
+test('taps in a version 1 store are told apart from typed events', async () => {
+  expect(await entriesIn(versionOneStore().launch())).toEqual(ENTRIES);
+});
+
+test('taps in a version 1 backup are told apart from typed events', async () => {
+  const repository = new PhoneStore().launch();
+  await restore(repository, JSON.stringify(aBackup({ version: 1, events })));
+  expect(await entriesIn(repository)).toEqual(ENTRIES);
+});
+
+test.each([0, 1, 2, 3].flatMap((after) => [true, false].map((lands) => ({ after, lands }))))(
+  'the first change to a version 1 store loses nothing when it is cut off: %j',
+  async (mishap) => {
+    const store = versionOneStore();
+    const repository = store.launch();
+    store.mishap = { ...mishap, isFatal: true };
+    await Promise.allSettled([repository.saveEvent(revised(events[1], { type: 'pet' }))]);
+    expect(await entriesIn(store.launch())).toEqual(ENTRIES);
+  },
+);
