@@ -7,16 +7,10 @@ import { approx, wordingFor } from '@/i18n/wording';
 import { inBatches, pacer, type Job } from '@/lib/job';
 import { fileStem } from './fileName';
 import type { Report } from './model';
+import { asText } from './spreadsheetText';
 
 /** Without it, Korean Excel reads the file as CP949. */
 const BYTE_ORDER_MARK = '\ufeff';
-
-const LIKE_FORMULA = /^[=+\-@＝＋－＠]/;
-/** What a spreadsheet would turn into a number, date, time or truth value: "0101", "3/4". */
-const LIKE_VALUE = /^(?=.*\d)([\d\s.,:/%$₩()e+년월일시분초-]|오전|오후|[ap]m)+$|^(true|false)$/i;
-
-const asText = (memo: string): string =>
-  LIKE_FORMULA.test(memo) || LIKE_VALUE.test(memo) ? `'${memo}` : memo;
 
 // Always quoted, so that a spreadsheet that splits at semicolons finds no new cell in a memo.
 const lines = (rows: (string | number)[][]): string =>
