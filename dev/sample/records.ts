@@ -1,14 +1,15 @@
 import type { Dispute } from '@/domain/dispute';
-import { compareEvents, MEMO_LIMIT, NOISE_TYPES, type NoiseEvent } from '@/domain/event';
-import { noonOf, shiftDate, toDateKey, toTimestamp, weekdayOf } from '@/domain/localTime';
+import { compareEvents, MEMO_LIMIT, type EventSource, type NoiseEvent } from '@/domain/event';
+import { noonOf, shiftDate, toDateKey, toTimestamp } from '@/domain/localTime';
 import { toTenth } from '@/domain/loudness';
 import type { Language } from '@/domain/settings';
 import type { Step } from '@/domain/step';
 import { v4 as uuid } from 'uuid';
+import { sampleEpisodes, type SampleEpisode, type SampleNoise, type Way } from './episodes';
 import { SAMPLE_TEXT } from './memos';
 import { seededRandom, type Random } from './random';
 
-/** `typical` gives about a third of events a short memo; `full` gives each 500 characters. */
+/** `typical` gives most episodes a short memo or two; `full` gives each event 500 characters. */
 export const MEMO_MIXES = ['none', 'typical', 'full'] as const;
 
 export interface SampleOptions {
@@ -26,30 +27,16 @@ export interface SampleRecords {
   steps: Step[];
 }
 
-const HOUR_MS = 3_600_000;
-const HOUR_WEIGHTS = [9, 5, 2, 1, 0, 1, 3, 5, 2, 1, 1, 1, 1, 1, 1, 1, 2, 2, 3, 6, 9, 14, 26, 22];
-const TYPE_WEIGHTS = [40, 22, 14, 5, 6, 7, 3, 3];
+const SOURCES: Record<Way, EventSource> = {
+  bedside: 'measured',
+  measured: 'measured',
+  noMic: 'no_mic',
+  tapped: 'manual',
+  typed: 'manual',
+};
 
 const idFrom = (random: Random): string =>
   uuid({ random: Uint8Array.from({ length: 16 }, () => random.below(256)) });
-
-/** Noise comes in bouts: a few events minutes apart, mostly late, with quiet days between. */
-function startTimes(random: Random, count: number, dates: string[], now: number): number[] {
-  const dateWeights = dates.map((date, index) => {
-    const quiet = random.chance(0.2) && index < dates.length - 2;
-    return quiet ? 0 : (weekdayOf(date) < 5 ? 2 : 1) * (1 + random.below(3));
-  });
-  const times: number[] = [];
-  while (times.length < count) {
-    const noon = noonOf(dates[random.weighted(dateWeights)]).getTime();
-    let time = noon + (random.weighted(HOUR_WEIGHTS) - 12) * HOUR_MS + random.below(HOUR_MS);
-    for (let left = 1 + random.below(4); left > 0 && times.length < count; left--) {
-      if (time < now - HOUR_MS) times.push(time);
-      time += 310_000 + random.below(400_000);
-    }
-  }
-  return times;
-}
 
 /** Months of a believable dispute. The same options give the same records. */
 export function sampleRecords(options: SampleOptions): SampleRecords {
@@ -71,30 +58,32 @@ export function sampleRecords(options: SampleOptions): SampleRecords {
     status: 'active',
   };
 
-  const eventAt = (time: number): NoiseEvent => {
-    const source = (['measured', 'manual', 'no_mic'] as const)[random.weighted([90, 8, 2])];
-    const type = NOISE_TYPES[random.weighted(TYPE_WEIGHTS)];
+  const eventOf = (episode: SampleEpisode, noise: SampleNoise): NoiseEvent => {
+    const { type, room, isDescribed, levelDb } = episode;
+    const { time, durationSec, way } = noise;
+    const source = SOURCES[way];
+    const isFirst = noise === episode.noises[0];
     const phrase = text.memos[type][random.below(text.memos[type].length)];
-    const durationSec = 3 + random.below(type === 'impact' || random.chance(0.5) ? 40 : 280);
-    const peakDb = toTenth(46 + (random.below(140) + random.below(140)) / 10);
-    const edited = random.chance(0.03);
+    const peakDb = toTenth(levelDb + (random.below(80) - random.below(80)) / 10);
+    const avgDb = toTenth(peakDb - (way === 'bedside' ? 3 : 6) - random.below(60) / 10);
+    const edited = way === 'measured' && random.chance(0.02);
     const startedAt = toTimestamp(time);
     const memo = {
       none: null,
-      typical: random.chance(0.35) ? phrase : null,
+      typical: random.chance(isFirst ? 0.8 : 0.1) && isDescribed ? phrase : null,
       full: `${''.padEnd(MEMO_LIMIT - 1, `${phrase} `)}.`,
     }[memos];
     return {
-      ...stamped(time + (source === 'manual' ? 1800 : durationSec) * 1000),
+      ...stamped(time + (durationSec + (way === 'typed' ? 1800 : 0)) * 1000),
       disputeId: dispute.id,
       startedAt,
       durationSec,
-      peakDb: source === 'measured' ? peakDb : null,
-      avgDb: source === 'measured' ? toTenth(peakDb - 5 - random.below(80) / 10) : null,
-      type: random.chance(0.86) ? type : null,
+      ...(source === 'measured' ? { peakDb, avgDb } : { peakDb: null, avgDb: null }),
+      ...(isDescribed ? { type, room } : { type: null }),
       memo,
-      ...(new Date(time).getHours() < 6 && random.chance(0.4) && { wokeMe: true }),
+      ...(isDescribed && isFirst && way === 'bedside' && random.chance(0.6) && { wokeMe: true }),
       source,
+      ...(way === 'tapped' && { entry: 'tapped' }),
       edited,
       ...(edited && { original: { startedAt, durationSec: durationSec + 1 + random.below(15) } }),
     };
@@ -104,8 +93,8 @@ export function sampleRecords(options: SampleOptions): SampleRecords {
     const date = dates[span - [60, 24, 5][index]];
     return { ...stamped(noonOf(date)), disputeId: dispute.id, date, kind, note };
   });
-  const events = startTimes(random, count, dates, now)
-    .sort((a, b) => a - b)
-    .map(eventAt);
+  const events = sampleEpisodes(random, count, dates, now).flatMap((episode) =>
+    episode.noises.map((noise) => eventOf(episode, noise)),
+  );
   return { dispute, events: events.sort(compareEvents), steps };
 }
