@@ -35,7 +35,8 @@ export const instantOf = (at: Timestamp): number => Date.parse(at);
 export function shiftTimestamp(at: Timestamp, seconds: number): Timestamp {
   const offset = offsetOf(at);
   const offsetMs = -instantOf(`1970-01-01T00:00:00${offset}`);
-  return new Date(instantOf(at) + offsetMs + seconds * 1000).toISOString().replace('Z', offset);
+  const wallMs = instantOf(at) + offsetMs + Math.round(seconds * 1000);
+  return new Date(wallMs).toISOString().replace('Z', offset);
 }
 
 export const toTimestamp = (moment: Date | number): Timestamp =>
@@ -60,10 +61,21 @@ export const atWallClock = (date: DateKey, clock: string): Timestamp =>
 const matchesPhoneZone = (at: Timestamp): boolean =>
   offsetOf(toTimestamp(instantOf(at))) === offsetOf(at);
 
-/** Gives a timestamp another date and clock without moving it to another zone. */
-export function withWallClock(at: Timestamp, date: DateKey, clock: string): Timestamp {
-  if (date === dateOf(at) && clock === clockOf(at)) return at;
+/** A picked date and `HH:mm` in the zone of another timestamp. */
+export function inZoneOf(at: Timestamp, date: DateKey, clock: string): Timestamp {
   const sameOffset = `${date}T${clock}:00.000${offsetOf(at)}`;
   const crossesDaylightSaving = matchesPhoneZone(at) && !matchesPhoneZone(sameOffset);
   return crossesDaylightSaving ? atWallClock(date, clock) : sameOffset;
+}
+
+/** Gives a timestamp another date and clock. It keeps its zone and seconds, which no picker shows. */
+export function withWallClock(at: Timestamp, date: DateKey, clock: string): Timestamp {
+  if (date === dateOf(at) && clock === clockOf(at)) return at;
+  return shiftTimestamp(inZoneOf(at, date, clock), (instantOf(at) % 60_000) / 1000);
+}
+
+/** Whole seconds until the clock next shows `HH:mm`, and 0 if it shows that already. */
+export function secondsUntil(from: Timestamp, clock: string): number {
+  const date = shiftDate(dateOf(from), clock < clockOf(from) ? 1 : 0);
+  return Math.max(0, Math.ceil((instantOf(inZoneOf(from, date, clock)) - instantOf(from)) / 1000));
 }

@@ -1,5 +1,6 @@
 export const details = {
   type: 'Type',
+  room: 'Room',
   memo: 'Memo',
   memoHint: 'What you heard, and where',
 } as const;
@@ -35,6 +36,28 @@ export const timeline = {
   typeFor_one: 'Type for 1 event',
   replacesType: '{{count, number}} of them have a type already, which this replaces.',
   replacesType_one: '1 of them has a type already, which this replaces.',
+  episode: {
+    title: 'Episode details',
+    help: 'Type and room go to all {{count, number}} events. “Woke me up” and the memo are kept once.',
+    typesSoFar: 'So far: {{types}}',
+    until: 'It went on until…',
+    untilHelp: 'Adds a manual event of {{length}} from {{from}}, with no level.',
+    untilRange: 'Choose a time after {{from}}, and within {{hours}} hours of it.',
+    untilFuture: 'That time has not come yet. Choose an earlier one.',
+    removeUntil: 'Remove the end time',
+    replaceTitle: 'Replace what is there?',
+    replaces: {
+      type: '{{count, number}} events have another type.',
+      type_one: '1 event has another type.',
+      room: '{{count, number}} events have another room.',
+      room_one: '1 event has another room.',
+      wokeMe: '{{count, number}} events are marked “Woke me up”.',
+      wokeMe_one: '1 event is marked “Woke me up”.',
+      memo: 'There is a memo already.',
+    },
+    replace: 'Replace',
+    fillBlanks: 'Only fill in blanks',
+  },
 } as const;
 
 export const event = {

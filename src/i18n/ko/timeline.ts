@@ -3,6 +3,7 @@ import type * as en from '../en/timeline';
 
 export const details: Translation<typeof en.details> = {
   type: '소음 유형',
+  room: '들린 곳',
   memo: '메모',
   memoHint: '어디에서 어떤 소리가 들렸나요?',
 };
@@ -35,6 +36,25 @@ export const timeline: Translation<typeof en.timeline> = {
   setType: '유형 지정',
   typeFor: '{{count, number}}건의 소음 유형',
   replacesType: '이미 유형이 있는 {{count, number}}건도 함께 바뀝니다.',
+  episode: {
+    title: '한 번에 입력',
+    help: '유형과 들린 곳은 {{count, number}}건 모두에, ‘잠에서 깸’과 메모는 한 건에만 저장합니다.',
+    typesSoFar: '현재: {{types}}',
+    until: '이 시각까지 계속됨…',
+    untilHelp: '{{from}}부터 {{length}} 동안을 측정값 없는 수동 기록으로 추가합니다.',
+    untilRange: '{{from}} 이후 {{hours}}시간 이내의 시각을 선택해 주세요.',
+    untilFuture: '아직 지나지 않은 시각입니다. 더 이른 시각을 선택해 주세요.',
+    removeUntil: '끝난 시각 지우기',
+    replaceTitle: '이미 입력한 내용을 바꿀까요?',
+    replaces: {
+      type: '유형이 다른 기록이 {{count, number}}건 있습니다.',
+      room: '들린 곳이 다른 기록이 {{count, number}}건 있습니다.',
+      wokeMe: '‘잠에서 깸’으로 표시한 기록이 {{count, number}}건 있습니다.',
+      memo: '이미 적어 둔 메모가 있습니다.',
+    },
+    replace: '바꾸기',
+    fillBlanks: '빈 항목만 채우기',
+  },
 };
 
 export const event: Translation<typeof en.event> = {
