@@ -1,5 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
+import { InvalidBackupError } from '@/backup/invalidBackup';
 import type { Job } from '@/lib/job';
+import { logError } from '@/lib/logError';
 
 export interface JobRunner {
   /** Null while nothing runs. */
@@ -29,6 +31,7 @@ export function useJob(): JobRunner {
     const { signal } = (current.current = new AbortController());
     const finish = (failure?: unknown): void => {
       if (signal.aborted) return;
+      if (failure && !(failure instanceof InvalidBackupError)) logError('A long job', failure);
       reset();
       setError(failure);
     };

@@ -1,6 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { showMessage } from 'react-native-flash-message';
 import { describeError } from '@/i18n/errors';
+import { logError } from '@/lib/logError';
 import { useTheme } from '@/theme/theme';
 import { useWording } from './useWording';
 
@@ -18,6 +19,9 @@ export function useToast(): Toast {
   };
   return {
     success: (message) => show(message, colors.green, 2000),
-    failure: (error) => show(describeError(error, words), colors.red, 6000),
+    failure: (error) => {
+      logError('An action', error);
+      show(describeError(error, words), colors.red, 6000);
+    },
   };
 }

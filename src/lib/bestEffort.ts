@@ -1,4 +1,6 @@
-/** For a nicety whose failure the person can do nothing about, and which costs no record. */
-export function bestEffort(work: Promise<unknown>): void {
-  work.catch(() => undefined);
+import { logError } from './logError';
+
+/** For work whose failure the person can do nothing about, and which costs no record. */
+export function bestEffort(work: Promise<unknown>, during: string = 'Background work'): void {
+  work.catch((error: unknown) => logError(during, error));
 }

@@ -10,7 +10,7 @@ import { useTheme } from '@/theme/theme';
 import { ReadFailure } from '../common/ReadFailure';
 import { Column } from '../ui/Layout';
 
-bestEffort(preventAutoHideAsync());
+bestEffort(preventAutoHideAsync(), 'Holding the splash screen');
 
 /** Holds the splash screen until the store has opened, and says so if it can't. */
 export function Startup({ children }: { children: ReactNode }): ReactNode {
@@ -23,7 +23,7 @@ export function Startup({ children }: { children: ReactNode }): ReactNode {
   const error = settings.error ?? disputes.error;
 
   // Not straight after sharing: on Android the receiver may read the file later.
-  useEffect(() => bestEffort(files.clearTemporary()), [files]);
+  useEffect(() => bestEffort(files.clearTemporary(), 'Clearing temporary files'), [files]);
   useEffect(() => {
     if (!isWaiting) hide();
   }, [isWaiting]);

@@ -1,3 +1,4 @@
+import { logError } from '@/lib/logError';
 import type { Meter, MeterListener } from '../meter';
 import { BLOCK_MS, createLevelReader, type PcmBuffer } from './levels';
 
@@ -48,8 +49,9 @@ function listen(microphone: Microphone, listener: MeterListener): Session {
     close = undefined;
     try {
       release?.();
-    } catch {
+    } catch (error) {
       // A stream that died by itself may refuse to stop, and its event must still be saved.
+      logError('Closing the microphone', error);
     }
   }
 

@@ -13,4 +13,4 @@ const BUZZES = {
   failed: () => notificationAsync(NotificationFeedbackType.Error),
 };
 
-export const haptics: Haptics = { buzz: (kind) => bestEffort(BUZZES[kind]()) };
+export const haptics: Haptics = { buzz: (kind) => bestEffort(BUZZES[kind](), 'Buzzing') };

@@ -5,6 +5,6 @@ import type { KeepAwake } from '../system';
 const TAG = 'measuring';
 
 export const keepAwake: KeepAwake = {
-  hold: () => bestEffort(activateKeepAwakeAsync(TAG)),
-  release: () => bestEffort(deactivateKeepAwake(TAG)),
+  hold: () => bestEffort(activateKeepAwakeAsync(TAG), 'Keeping the screen on'),
+  release: () => bestEffort(deactivateKeepAwake(TAG), 'Letting the screen sleep'),
 };

@@ -1,10 +1,14 @@
 import { Linking } from 'react-native';
+import { logError } from '@/lib/logError';
 import type { Links } from '../system';
 
 const succeeds = (opening: Promise<unknown>): Promise<boolean> =>
   opening.then(
     () => true,
-    () => false,
+    (error: unknown) => {
+      logError('Opening a link', error);
+      return false;
+    },
   );
 
 export const links: Links = {

@@ -5,6 +5,9 @@ const { EventEmitter } = globalThis.expo;
 
 const freshPhone = () => ({
   permission: 'granted',
+  canAskAgain: false,
+  /** What the app wrote to the device's log. */
+  log: [],
   /** What the person answers when the system asks. */
   prompt: async () => 'granted',
   openMicrophone: async () => undefined,
@@ -62,7 +65,12 @@ class AudioStream extends EventEmitter {
   release = () => undefined;
 }
 
-const permission = () => ({ status: phone.permission, granted: phone.permission === 'granted' });
+const canAsk = () => phone.permission === 'undetermined' || phone.canAskAgain;
+const permission = () => ({
+  status: phone.permission,
+  granted: phone.permission === 'granted',
+  canAskAgain: canAsk(),
+});
 const buzz = async (kind) => void phone.buzzes.push({ kind, isHeard: isMicrophoneOn() });
 
 export const expoModules = {
@@ -73,7 +81,7 @@ export const expoModules = {
     AudioRecorder: class {},
     getRecordingPermissionsAsync: async () => permission(),
     requestRecordingPermissionsAsync: async () => {
-      if (phone.permission === 'undetermined') phone.permission = await phone.prompt();
+      if (canAsk()) phone.permission = await phone.prompt();
       return permission();
     },
   },

@@ -1,4 +1,4 @@
-import { expoModules, installReactNativeModules, resetPhone } from './natives';
+import { expoModules, installReactNativeModules, phone, resetPhone } from './natives';
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
@@ -22,5 +22,9 @@ for (const lookup of ['requireNativeModule', 'requireOptionalNativeModule']) {
 }
 globalThis.expo.modules.ExpoQuickActions = expoModules.ExpoQuickActions;
 installReactNativeModules();
+
+const { error } = console;
+console.error = (...parts) =>
+  String(parts[0]).startsWith('Noise Log:') ? phone.log.push(parts[0]) : error(...parts);
 
 beforeEach(resetPhone);
