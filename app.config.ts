@@ -1,10 +1,10 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { withDialer } from './plugins/withDialer';
-import { withFreshShortcuts } from './plugins/withFreshShortcuts';
 import { withLargeStore } from './plugins/withLargeStore';
 import { withNoDataTransfer } from './plugins/withNoDataTransfer';
 import { withNoReleaseInternet } from './plugins/withNoReleaseInternet';
+import { withQuickActions } from './plugins/withQuickActions';
 import { terms as en } from './src/i18n/en/terms';
 import { terms as ko } from './src/i18n/ko/terms';
 import { lightPalette } from './src/theme/colors';
@@ -51,6 +51,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    // iOS 27 stops an app at launch unless it uses scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-audio', { microphonePermission: en.microphonePrompt, enableBackgroundPlayback: false }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor }],
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
@@ -73,7 +75,7 @@ const config: ExpoConfig = {
 
 export default [
   withDialer,
-  withFreshShortcuts,
+  withQuickActions,
   withLargeStore,
   withNoDataTransfer,
   withNoReleaseInternet,

@@ -4,6 +4,11 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { terms as en } from '@/i18n/en';
 import { terms as ko } from '@/i18n/ko';
+import {
+  APP_DELEGATE_PATCHES,
+  applyPatches,
+  MAIN_ACTIVITY_PATCHES,
+} from '../../../plugins/withQuickActions';
 
 // Prebuild only fills in Expo's text template, so it needs neither platform's SDK.
 const project = mkdtempSync(join(tmpdir(), 'noise-log-prebuild-'));
@@ -73,11 +78,34 @@ test('Android’s database may grow to 256 MB', () => {
   expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=256$/m);
 });
 
-test('Android forgets an old quick action before the library reads it', () => {
-  expect(android('main/java/app/noiselog/MainActivity.kt')).toMatch(
-    /LAUNCHED_FROM_HISTORY[^]*super\.onCreate/,
+test('Android forgets a quick action from Recents, and passes on a new one in every state', () => {
+  const activity = android('main/java/app/noiselog/MainActivity.kt');
+  expect(activity).toMatch(
+    /LAUNCHED_FROM_HISTORY[^]*ACTION_MAIN[^]*handleShortcutIntent\(intent\)[^]*super\.onCreate/,
+  );
+  expect(activity).toMatch(
+    /fun onNewIntent[^]*QuickActionsSingleton\.launchAction = [^]*super\.onNewIntent/,
   );
 });
+
+test('iOS uses scenes, and hands on the quick action that starts one', () => {
+  const [, name] = read('ios/NoiseLog/Info.plist').match(
+    /UIApplicationSceneManifest[^]*UISceneConfigurationName<\/key>\s*<string>(.+)<[^]*EXExpoAppSceneDelegate/,
+  );
+  const delegate = read('ios/NoiseLog/AppDelegate.swift');
+  expect(delegate).toMatch(
+    /import ExpoQuickActions[^]*ExpoReactNativeFactoryProvider[^]*configurationForConnecting[^]*options\.shortcutItem/,
+  );
+  expect(delegate).toContain(`UISceneConfiguration(name: "${name}"`);
+});
+
+test.each([[APP_DELEGATE_PATCHES], [MAIN_ACTIVITY_PATCHES]])(
+  'a native patch with no anchor fails (%#)',
+  (patches) => {
+    for (const patch of patches)
+      expect(() => applyPatches('// changed', [patch])).toThrow('Failed to match');
+  },
+);
 
 test('both platforms declare tel', () => {
   expect(android('main/AndroidManifest.xml').split('<application')[0]).toContain(
