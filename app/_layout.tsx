@@ -1,12 +1,11 @@
-import { Stack } from 'expo-router';
+import { Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Toasts } from '@/components/common/Toasts';
+import { backButtonOptions } from '@/components/shell/BackButton';
 import { Startup } from '@/components/shell/Startup';
-import { IconButton } from '@/components/ui/IconButton';
 import { useSettings } from '@/hooks/queries/useSettings';
 import { useWording } from '@/hooks/useWording';
-import { goBack } from '@/lib/navigation';
-import { stackOptions } from '@/theme/navigation';
+import { navigationTheme, stackOptions } from '@/theme/navigation';
 import { useTheme } from '@/theme/theme';
 
 export { CrashPage as ErrorBoundary } from '@/components/shell/CrashPage';
@@ -16,12 +15,9 @@ function Routes(): ReactNode {
   const { t } = useWording();
   const { colors } = useTheme();
   const isAccepted = useSettings().disclaimerAcceptedAt !== null;
-  const headerLeft = (): ReactNode => (
-    <IconButton icon="chevron-back" color="onHeader" label={t('action.back')} onPress={goBack} />
-  );
 
   return (
-    <Stack screenOptions={{ ...stackOptions(colors), headerLeft }}>
+    <Stack screenOptions={{ ...stackOptions(colors), ...backButtonOptions }}>
       <Stack.Protected guard={isAccepted}>
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
         <Stack.Screen name="disputes/new" options={{ title: t('dispute.createTitle') }} />
@@ -39,11 +35,11 @@ function Routes(): ReactNode {
 
 export default function RootLayout(): ReactNode {
   return (
-    <>
+    <ThemeProvider value={navigationTheme(useTheme())}>
       <Startup>
         <Routes />
       </Startup>
       <Toasts />
-    </>
+    </ThemeProvider>
   );
 }

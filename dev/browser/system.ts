@@ -1,4 +1,12 @@
-import type { Clipboard, Haptics, KeepAwake, Links, Network, Shortcuts } from '@/device/system';
+import type {
+  Clipboard,
+  Haptics,
+  KeepAwake,
+  Links,
+  Network,
+  Shortcuts,
+  SystemTheme,
+} from '@/device/system';
 
 const nothing = (): void => undefined;
 
@@ -16,4 +24,10 @@ export const links: Links = {
 export const network: Network = { isConnected: async () => navigator.onLine };
 export const haptics: Haptics = { buzz: nothing };
 export const keepAwake: KeepAwake = { hold: nothing, release: nothing };
+export const systemTheme: SystemTheme = {
+  apply(appearance, backdrop) {
+    document.body.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+    document.body.style.background = backdrop;
+  },
+};
 export const shortcuts: Shortcuts = { offer: nothing, listen: () => nothing };

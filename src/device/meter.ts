@@ -1,4 +1,5 @@
-export type MicrophoneAccess = 'granted' | 'denied' | 'undetermined';
+/** `askable` was answered before, but the system will ask again, as after "Only this time". */
+export type MicrophoneAccess = 'granted' | 'denied' | 'undetermined' | 'askable';
 
 export interface MeterListener {
   /** The level of about 100 ms of sound, from −160 to 0. */

@@ -1,3 +1,4 @@
+import type { Settings } from '@/domain/settings';
 import type { LocalFile } from './files';
 
 export interface Sharing {
@@ -29,6 +30,11 @@ export interface Haptics {
 export interface KeepAwake {
   hold(): void;
   release(): void;
+}
+
+/** What the system draws: pickers, bars, and the window behind the screens. */
+export interface SystemTheme {
+  apply(appearance: Settings['appearance'], backdrop: string): void;
 }
 
 export type ShortcutId = 'measure' | 'heard';

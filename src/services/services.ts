@@ -11,6 +11,7 @@ import type {
   Network,
   Sharing,
   Shortcuts,
+  SystemTheme,
 } from '@/device/system';
 import type { Repository } from '@/storage/repository';
 
@@ -25,6 +26,7 @@ export interface Services {
   links: Links;
   network: Network;
   haptics: Haptics;
+  systemTheme: SystemTheme;
   keepAwake: KeepAwake;
   shortcuts: Shortcuts;
   DateInput: DateInput;

@@ -1,9 +1,24 @@
-import type { NativeStackNavigationOptions } from 'expo-router';
+import { DefaultTheme, type NativeStackNavigationOptions } from 'expo-router';
 import type { BottomTabNavigationOptions } from 'expo-router/js-tabs';
 import type { Palette } from './colors';
+import type { Theme } from './theme';
 import { size, space, typeScale } from './tokens';
 
 type HeaderOptions = NativeStackNavigationOptions & BottomTabNavigationOptions;
+
+/** What the navigators draw behind and between screens. */
+export const navigationTheme = ({ scheme, colors }: Theme): typeof DefaultTheme => ({
+  ...DefaultTheme,
+  dark: scheme === 'dark',
+  colors: {
+    primary: colors.accent,
+    background: colors.page,
+    card: colors.card,
+    text: colors.text,
+    border: colors.divider,
+    notification: colors.red,
+  },
+});
 
 const headerOptions = (colors: Palette): HeaderOptions => ({
   headerStyle: { backgroundColor: colors.header },

@@ -10,6 +10,7 @@ import { openDraft, useDraftsStore } from '@/stores/drafts.store';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
+import { LiveText } from '../ui/LiveText';
 import { Text } from '../ui/Text';
 import { ElapsedClock } from './ElapsedClock';
 import { LevelTrace, LiveLevel } from './LiveLevel';
@@ -21,11 +22,11 @@ function Receipt({ event }: { event: NoiseEvent }): ReactNode {
   const canUndo = event.source === 'manual' && event.updatedAt === event.createdAt;
   return (
     <>
-      <Row role="status" aria-live="polite">
+      <Row>
         <Icon name="checkmark-circle" color="green" />
-        <Text variant="subheading" tabular>
+        <LiveText variant="subheading" tabular>
           {t('record.logged', { time: clockOf(event.startedAt) })}
-        </Text>
+        </LiveText>
       </Row>
       <Row wrap gap="lg">
         {canUndo && (

@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSettingsQuery } from '@/hooks/queries/useSettings';
 import { usePreferences } from '@/hooks/usePreferences';
 import { LanguageContext } from '@/hooks/useWording';
 import { useServices } from '@/services/services';
@@ -8,8 +9,13 @@ import { ThemeContext } from '@/theme/theme';
 
 /** The theme, the language and the touch surface that every screen stands in. */
 export function PreferencesProvider({ children }: { children: ReactNode }): ReactNode {
-  const { noteTouch } = useServices().meter;
+  const { meter, systemTheme } = useServices();
+  const { noteTouch } = meter;
   const { language, theme } = usePreferences();
+  const appearance = useSettingsQuery().data?.appearance;
+  useEffect(() => {
+    if (appearance) systemTheme.apply(appearance, theme.colors.page);
+  }, [systemTheme, appearance, theme]);
   return (
     <ThemeContext value={theme}>
       <StatusBar style="light" />

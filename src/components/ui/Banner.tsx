@@ -6,6 +6,7 @@ import { radius, size, space } from '@/theme/tokens';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
+import { useAnnouncement } from './LiveText';
 import { Text } from './Text';
 
 interface BannerProps {
@@ -24,9 +25,11 @@ export function Banner({
   actions,
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
+  const isAlert = tone !== 'accent';
+  useAnnouncement(isAlert ? [title, text].filter(Boolean).join('. ') : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
-      <Row top role={tone === 'accent' ? undefined : 'alert'} aria-live="polite">
+      <Row top role={isAlert ? 'alert' : undefined}>
         <Icon name={icon} color={tone} size={size.smallIcon} />
         <Column fill>
           {title !== undefined && <Text variant="label">{title}</Text>}

@@ -4,6 +4,7 @@ import { useTheme } from '@/theme/theme';
 import { radius, size } from '@/theme/tokens';
 import { ScrollingContext } from './FormScrollView';
 import { Column, Row } from './Layout';
+import { useAnnouncement } from './LiveText';
 import { Text } from './Text';
 
 /** The box around a text or date input. */
@@ -30,6 +31,7 @@ export interface FieldProps {
 
 export function Field({ label, help, error, counter, fill, children }: FieldProps): ReactNode {
   const note = error ?? help;
+  useAnnouncement(error);
   const self = useRef<View>(null);
   const scrolling = use(ScrollingContext);
   useEffect(() => {
@@ -54,7 +56,6 @@ export function Field({ label, help, error, counter, fill, children }: FieldProp
       {note !== undefined && (
         <Text
           role={error ? 'alert' : undefined}
-          aria-live="polite"
           variant="caption"
           color={error ? 'red' : 'tertiary'}
         >

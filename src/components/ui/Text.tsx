@@ -4,7 +4,7 @@ import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 import { typeScale, type TypeStyle } from '@/theme/tokens';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: TypeStyle;
   color?: ColorName;
   centered?: boolean;

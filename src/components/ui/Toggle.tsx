@@ -28,7 +28,8 @@ export function Toggle({ label, help, value, onChange }: ToggleProps): ReactNode
       </Pressable>
       <Switch
         {...thumb}
-        aria-label={label}
+        // A phone's Switch ignores aria-label.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{ false: colors.fieldBorder, true: colors.accent }}

@@ -11,5 +11,6 @@ export { network } from './network';
 export { printer } from './printer';
 export { sharing } from './sharing';
 export { SystemDateInput as DateInput } from './SystemDateInput';
+export { systemTheme } from './systemTheme';
 export const meter = createPcmMeter(microphone);
 export const shortcuts = createShortcuts();

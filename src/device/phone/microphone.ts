@@ -7,7 +7,10 @@ import type { Microphone } from '../pcm/pcmMeter';
 
 /** expo-audio's stream, never its recorder: the recorder always writes a file. */
 export const microphone: Microphone = {
-  access: async () => (await getRecordingPermissionsAsync()).status,
+  async access() {
+    const { status, canAskAgain } = await getRecordingPermissionsAsync();
+    return status === 'denied' && canAskAgain ? 'askable' : status;
+  },
   async requestAccess() {
     // Android pauses the app for every request, even one that is already granted.
     const access = await microphone.access();
