@@ -54,6 +54,8 @@ const eventRules = recordSchema
     source: sourceSchema,
     /** How a manual event came in. Without it, it was typed into the form. */
     entry: z.enum(['tapped', 'pasted']).optional(),
+    /** A digest of the note that a pasted event came from, so that the note is not added twice. */
+    noteKey: idSchema.optional(),
     edited: z.boolean(),
     /** The calibration that the levels were taken with. */
     dbOffset: dbOffsetSchema.optional(),
