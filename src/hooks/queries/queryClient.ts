@@ -1,4 +1,5 @@
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { logError } from '@/lib/logError';
 
 /** How much of a log a query holds. The smaller two let a screen open before the rest is read. */
 export type LogSpan = 'today' | 'month' | 'whole';
@@ -17,6 +18,7 @@ export const keys = {
 /** Only this app writes the store, so what was read stays true until a write patches it. */
 export function createQueryClient(): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({ onError: (error) => logError('reading', error) }),
     defaultOptions: {
       queries: {
         networkMode: 'always',
