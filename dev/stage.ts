@@ -16,5 +16,9 @@ export function setStage(): void {
     ...Object.entries(LINKS).map(([textContent, href]) => element('a', { textContent, href })),
   );
   document.body.append(menu);
+  // A lower window stands in for the keyboard, which keeps the focused field in view on a phone.
+  window.addEventListener('resize', () =>
+    document.activeElement?.closest('input, textarea')?.scrollIntoView({ block: 'center' }),
+  );
   document.documentElement.lang = navigator.language;
 }

@@ -56,3 +56,13 @@ export const darkPalette: Palette = {
   ramp3: '#B49DFB',
   ramp4: '#EDE9FE',
 };
+
+/** True black, and warm text that is as dim as a contrast of 4.5 allows. */
+export const bedsidePalette: Palette = {
+  ...darkPalette,
+  page: '#000000',
+  text: '#A6794A',
+  secondary: '#946F48',
+  accent: '#946F48',
+  red: '#B86552',
+};

@@ -1,6 +1,6 @@
 import { DefaultTheme, type NativeStackNavigationOptions } from 'expo-router';
 import type { BottomTabNavigationOptions } from 'expo-router/js-tabs';
-import type { Palette } from './colors';
+import { bedsidePalette, type Palette } from './colors';
 import type { Theme } from './theme';
 import { size, space, typeScale } from './tokens';
 
@@ -34,6 +34,15 @@ export const stackOptions = (colors: Palette): NativeStackNavigationOptions => (
   ...headerOptions(colors),
   contentStyle: { backgroundColor: colors.page },
 });
+
+export const bedsideOptions: NativeStackNavigationOptions = {
+  headerShown: false,
+  animation: 'fade',
+  gestureEnabled: false,
+  navigationBarHidden: true,
+  autoHideHomeIndicator: true,
+  contentStyle: { backgroundColor: bedsidePalette.page },
+};
 
 export const tabOptions = (colors: Palette, bottomInset: number): BottomTabNavigationOptions => ({
   ...headerOptions(colors),

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { darkPalette, lightPalette, type Palette } from './colors';
+import { bedsidePalette, darkPalette, lightPalette, type Palette } from './colors';
 
 export interface Theme {
   scheme: 'light' | 'dark';
@@ -10,6 +10,8 @@ export const themes: Record<Theme['scheme'], Theme> = {
   light: { scheme: 'light', colors: lightPalette },
   dark: { scheme: 'dark', colors: darkPalette },
 };
+
+export const bedsideTheme: Theme = { scheme: 'dark', colors: bedsidePalette };
 
 export const ThemeContext = createContext<Theme>(themes.light);
 

@@ -14,6 +14,8 @@ export const size = {
   tile: 64,
   largeIconCircle: 80,
   addButton: 56,
+  /** The tallest that a platform draws it. */
+  header: 64,
   tabBar: 60,
   captureButton: 180,
   roomyCaptureButton: 220,
@@ -50,4 +52,5 @@ export const typeScale = {
 export type TypeStyle = keyof typeof typeScale;
 
 /** Two taps closer together than this are one intention. */
-export const DOUBLE_TAP_MS = 350;
+export const DOUBLE_TAP_MS = 400;
+export const SLIDE_MS = 200;

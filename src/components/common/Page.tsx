@@ -1,12 +1,14 @@
 import { HeaderHeightContext } from 'expo-router/react-navigation';
 import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme/theme';
 import { space } from '@/theme/tokens';
 import { Button, type ButtonProps } from '../ui/Button';
 import { FormScrollView } from '../ui/FormScrollView';
 import { Column, Row } from '../ui/Layout';
+import { useIsTallScreen } from '../ui/useIsTallScreen';
 
 interface PageProps {
   /** The screen's main actions, held at the bottom and above the keyboard. */
@@ -55,7 +57,10 @@ export function Page({
 }: PageProps & { submitCount?: number }): ReactNode {
   return (
     <FixedPage {...page}>
-      <FormScrollView submitCount={submitCount} contentContainerStyle={styles.content}>
+      <FormScrollView
+        submitCount={submitCount}
+        contentContainerStyle={[styles.content, !useIsTallScreen() && styles.tight]}
+      >
         {children}
       </FormScrollView>
     </FixedPage>
@@ -65,5 +70,6 @@ export function Page({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  tight: { gap: space.sm, paddingVertical: space.sm },
   actions: { paddingHorizontal: space.lg, paddingVertical: space.sm, borderTopWidth: 1 },
 });

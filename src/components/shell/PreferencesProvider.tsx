@@ -1,16 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSettingsQuery } from '@/hooks/queries/useSettings';
 import { usePreferences } from '@/hooks/usePreferences';
 import { LanguageContext } from '@/hooks/useWording';
 import { useServices } from '@/services/services';
 import { ThemeContext } from '@/theme/theme';
 
-/** The theme, the language and the touch surface that every screen stands in. */
+/** The theme and the language of every screen, and of the system's own views. */
 export function PreferencesProvider({ children }: { children: ReactNode }): ReactNode {
-  const { meter, systemTheme } = useServices();
-  const { noteTouch } = meter;
+  const { systemTheme } = useServices();
   const { language, theme } = usePreferences();
   const appearance = useSettingsQuery().data?.appearance;
   useEffect(() => {
@@ -19,9 +17,7 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
   return (
     <ThemeContext value={theme}>
       <StatusBar style="light" />
-      <GestureHandlerRootView onTouchStart={noteTouch} onTouchEnd={noteTouch}>
-        <LanguageContext value={language}>{children}</LanguageContext>
-      </GestureHandlerRootView>
+      <LanguageContext value={language}>{children}</LanguageContext>
     </ThemeContext>
   );
 }

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { createQueryClient } from '@/hooks/queries/queryClient';
 import { ServicesContext, type Services } from '@/services/services';
+import { InputProvider } from './InputProvider';
 import { PreferencesProvider } from './PreferencesProvider';
 
 interface ProvidersProps {
@@ -14,7 +15,9 @@ export function Providers({ services, children }: ProvidersProps): ReactNode {
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <PreferencesProvider>{children}</PreferencesProvider>
+        <PreferencesProvider>
+          <InputProvider>{children}</InputProvider>
+        </PreferencesProvider>
       </QueryClientProvider>
     </ServicesContext>
   );

@@ -2,7 +2,7 @@ import { use, useEffect, useRef, type ReactNode } from 'react';
 import type { TextStyle, View, ViewStyle } from 'react-native';
 import { useTheme } from '@/theme/theme';
 import { radius, size } from '@/theme/tokens';
-import { ScrollingContext } from './FormScrollView';
+import { FormScrollingContext } from './FormScrollView';
 import { Column, Row } from './Layout';
 import { useAnnouncement } from './LiveText';
 import { Text } from './Text';
@@ -33,9 +33,9 @@ export function Field({ label, help, error, counter, fill, children }: FieldProp
   const note = error ?? help;
   useAnnouncement(error);
   const self = useRef<View>(null);
-  const scrolling = use(ScrollingContext);
+  const scrolling = use(FormScrollingContext);
   useEffect(() => {
-    if (error) scrolling?.reveal(self.current);
+    if (error && self.current) scrolling?.scrollToField(self.current);
   }, [error, scrolling]);
 
   return (

@@ -1,73 +1,70 @@
 import {
   createContext,
-  useCallback,
-  useImperativeHandle,
   useMemo,
   useRef,
   type ComponentPropsWithRef,
   type ReactNode,
+  type RefObject,
+  useImperativeHandle,
 } from 'react';
-import { ScrollView, type NativeMethods } from 'react-native';
-import { space } from '@/theme/tokens';
+import type { ScrollView, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  useKeyboardState,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { size, space } from '@/theme/tokens';
 
-type Part = Pick<NativeMethods, 'measureInWindow'> | null;
+/** The row of buttons between the form and the keyboard, and a field's error line. */
+const BELOW_CARET = size.field + space.xxl * 2;
 
-interface Scrolling {
-  /** Scrolls just far enough to show the part. */
-  reveal: (part: Part) => void;
-  /** Keeps the part in view when the keyboard takes room away. */
-  follow: (part: Part) => void;
+interface FormScrolling {
+  scrollToField: (field: View) => void;
   /** How often the form was submitted. Each time, a field with an error shows itself. */
   submitCount?: number;
 }
 
-export const ScrollingContext = createContext<Scrolling | null>(null);
+export const FormScrollingContext = createContext<FormScrolling | null>(null);
 
 /** A ScrollView for forms: neither the field being typed in nor an error stays out of sight. */
 export function FormScrollView({
   ref,
   submitCount,
-  onScroll,
-  onLayout,
   ...props
-}: ComponentPropsWithRef<typeof ScrollView> & Pick<Scrolling, 'submitCount'>): ReactNode {
-  const view = useRef<ScrollView>(null);
-  const followed = useRef<Part>(null);
-  const offset = useRef(0);
+}: ComponentPropsWithRef<typeof ScrollView> & Pick<FormScrolling, 'submitCount'>): ReactNode {
+  const view = useRef<KeyboardAwareScrollViewRef>(null);
+  const content = useRef<View>(null);
+  const keyboardHeight = useKeyboardState(({ height }) => height);
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => view.current, []);
 
-  const reveal = useCallback((part: Part) => {
-    part?.measureInWindow((_x, partTop, _width, partHeight) => {
-      view.current?.getNativeScrollRef()?.measureInWindow((_left, top, _across, height) => {
-        const below = partTop + partHeight + space.xl - (top + height);
-        const distance = Math.max(below, Math.min(0, partTop - space.xl - top));
-        if (distance !== 0)
-          view.current?.scrollTo({ y: offset.current + distance, animated: false });
-      });
-    });
-  }, []);
   const scrolling = useMemo(
-    (): Scrolling => ({ reveal, follow: (part) => void (followed.current = part), submitCount }),
-    [reveal, submitCount],
+    (): FormScrolling => ({
+      submitCount,
+      scrollToField: (field) =>
+        field.measureInWindow((_x, fieldTop, _width, fieldHeight) =>
+          view.current?.getNativeScrollRef()?.measureInWindow((_left, top, _across, height) => {
+            if (fieldTop >= top && fieldTop + fieldHeight <= top + height) return;
+            content.current?.measureInWindow((_start, contentTop) =>
+              view.current?.scrollTo({ y: fieldTop - contentTop - space.xs, animated: false }),
+            );
+          }),
+        ),
+    }),
+    [submitCount],
   );
 
   return (
-    <ScrollingContext value={scrolling}>
-      <ScrollView
+    <FormScrollingContext value={scrolling}>
+      <KeyboardAwareScrollView
         {...props}
         ref={view}
+        innerViewRef={content as RefObject<View>}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={16}
-        onScroll={(event) => {
-          offset.current = event.nativeEvent.contentOffset.y;
-          onScroll?.(event);
-        }}
-        onLayout={(event) => {
-          reveal(followed.current);
-          onLayout?.(event);
-        }}
+        bottomOffset={BELOW_CARET}
+        // The page or sheet around it has already made room for the keyboard.
+        extraKeyboardSpace={-keyboardHeight}
       />
-    </ScrollingContext>
+    </FormScrollingContext>
   );
 }

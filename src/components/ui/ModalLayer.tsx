@@ -1,7 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, use, useEffect, type ReactNode } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Column } from './Layout';
+import { TapShield } from './TapGuard';
 
 export interface ModalLayerProps {
   title: string;
@@ -51,10 +53,13 @@ export function ModalLayer({
       onRequestClose={onDismiss}
       onDismiss={onHidden}
     >
-      <Column fill aria-hidden={Boolean(above)} style={Boolean(above) && styles.covered}>
-        {children}
-      </Column>
-      <IsAboveContext value>{above}</IsAboveContext>
+      <GestureHandlerRootView>
+        <Column fill aria-hidden={Boolean(above)} style={Boolean(above) && styles.covered}>
+          {children}
+        </Column>
+        <IsAboveContext value>{above}</IsAboveContext>
+        <TapShield />
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -1,100 +1,62 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme/theme';
-import { DOUBLE_TAP_MS, radius, size, space } from '@/theme/tokens';
+import { space } from '@/theme/tokens';
 import { Button, type ButtonProps } from './Button';
 import { FormScrollView } from './FormScrollView';
 import { Row } from './Layout';
 import { ModalLayer, type ModalLayerProps } from './ModalLayer';
-import { Text } from './Text';
+import { guardTap } from './TapGuard';
 
 export interface OverlayProps extends ModalLayerProps {
   /** They stay in view, above the keyboard, while the rest scrolls. */
   actions?: readonly ButtonProps[];
 }
 
-export function Overlay({
-  kind,
-  actions,
-  children,
-  ...layer
-}: OverlayProps & { kind: 'sheet' | 'dialog' }): ReactNode {
-  const { title, onDismiss } = layer;
+/** Dims the screen, and holds a sheet or a dialog in the room above the keyboard. */
+export function Overlay({ children, ...layer }: ModalLayerProps): ReactNode {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const isSheet = kind === 'sheet';
-
-  // The second half of the double tap that opened it must not close it, or choose anything in it.
-  const [isOpening, setOpening] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setOpening(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
+  const paddingTop = useSafeAreaInsets().top + space.lg;
   return (
     <ModalLayer {...layer}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[
-          styles.scrim,
-          isSheet && styles.low,
-          { backgroundColor: colors.scrim, paddingTop: insets.top },
-        ]}
+        style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop }]}
       >
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={onDismiss}
+          onPress={guardTap(() => layer.onDismiss())}
           style={StyleSheet.absoluteFill}
         />
-        <View
-          onAccessibilityEscape={onDismiss}
-          style={[
-            styles.panel,
-            styles[kind],
-            { backgroundColor: colors.card, paddingBottom: isSheet ? insets.bottom : 0 },
-          ]}
-        >
-          {isSheet && <View style={[styles.handle, { backgroundColor: colors.fieldBorder }]} />}
-          <FormScrollView contentContainerStyle={styles.content}>
-            <Text role="heading" variant={isSheet ? 'heading' : 'subheading'}>
-              {title}
-            </Text>
-            {children}
-          </FormScrollView>
-          {actions && (
-            <Row wrap style={styles.actions}>
-              {actions.map((action) => (
-                <Button key={action.title} fill {...action} />
-              ))}
-            </Row>
-          )}
-        </View>
-        {isOpening && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+        {children}
       </KeyboardAvoidingView>
     </ModalLayer>
   );
 }
 
+export function OverlayContent({
+  actions,
+  children,
+}: Pick<OverlayProps, 'actions' | 'children'>): ReactNode {
+  return (
+    <>
+      <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
+      {actions && (
+        <Row wrap style={styles.actions}>
+          {actions.map((action) => (
+            <Button key={action.title} fill {...action} />
+          ))}
+        </Row>
+      )}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'center' },
-  low: { justifyContent: 'flex-end' },
-  panel: { flexShrink: 1, marginTop: space.lg },
-  sheet: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
-  dialog: {
-    marginHorizontal: space.lg,
-    marginBottom: space.lg,
-    paddingTop: space.sm,
-    borderRadius: radius.sheet,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: size.badge,
-    height: space.xs,
-    marginTop: space.sm,
-    borderRadius: radius.mark,
-  },
-  content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  scrim: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md },
   actions: { padding: space.lg, paddingTop: space.xs },
 });

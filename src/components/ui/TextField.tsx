@@ -1,9 +1,8 @@
-import { use, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '@/theme/theme';
 import { size, space, typeScale } from '@/theme/tokens';
 import { Field, useFieldFrame, type FieldProps } from './Field';
-import { ScrollingContext } from './FormScrollView';
 
 // No maxLength: it cuts Hangul in the middle of a syllable.
 export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'style'>, FieldProps {}
@@ -18,8 +17,6 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { colors, scheme } = useTheme();
   const frame = useFieldFrame(Boolean(error));
-  const self = useRef<TextInput>(null);
-  const scrolling = use(ScrollingContext);
   return (
     <Field {...{ label, help, error, counter, fill }}>
       <TextInput
@@ -27,9 +24,6 @@ export function TextField({
         placeholderTextColor={colors.tertiary}
         keyboardAppearance={scheme}
         {...input}
-        ref={self}
-        onFocus={() => scrolling?.follow(self.current)}
-        onBlur={() => scrolling?.follow(null)}
         style={[frame, styles.input, input.multiline && styles.multiline, { color: colors.text }]}
       />
     </Field>

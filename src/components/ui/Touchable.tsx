@@ -7,14 +7,19 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { opacity, size, space } from '@/theme/tokens';
+import { guardTap } from './TapGuard';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** A double tap acts once. Buttons do so by default. */
+  guarded?: boolean;
 }
 
 /** A row that a thumb can hit, and that shows when it is pressed or disabled. */
 export function Touchable({
   role = 'button',
+  guarded = role === 'button',
+  onPress,
   disabled,
   style,
   ...props
@@ -23,6 +28,7 @@ export function Touchable({
     <Pressable
       {...props}
       role={role}
+      onPress={onPress && guarded ? guardTap(onPress) : onPress}
       // Android's click would be heard at night, and measured.
       android_disableSound
       disabled={disabled}

@@ -46,8 +46,9 @@ export async function launch({
   };
 }
 
-export async function tap(name) {
-  fireEvent.press(screen.getAllByLabelText(name).at(-1));
+/** Only a tap with a place on the screen can be half of a double tap. */
+export async function tap(name, pageY?) {
+  fireEvent.press(screen.getAllByLabelText(name).at(-1), { nativeEvent: { pageY } });
   await settle();
   // iOS reports when a modal has faded out; Jest's mock of it does not.
   for (const { props } of screen.UNSAFE_queryAllByType(Modal)) {
