@@ -5,7 +5,7 @@ const hush = (samples: number): number[] =>
   Array.from({ length: samples }, (_, index) => -64 + 1.5 * Math.sin(index * 1.7));
 const thud = (peak: number): number[] => [peak, peak - 5, peak - 12, peak - 19];
 
-/** A quiet room: someone crosses the floor above, then drops something. */
+/** Someone crosses the floor above and drops something; later one thud. Each time, quiet follows. */
 const SCRIPT = [
   hush(4),
   thud(-41),
@@ -16,7 +16,9 @@ const SCRIPT = [
   hush(14),
   thud(-31),
   thud(-42),
-  hush(22),
+  hush(160),
+  thud(-35),
+  hush(170),
 ].flat();
 
 export function createScriptedMeter(access: MicrophoneAccess): Meter {

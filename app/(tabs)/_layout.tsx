@@ -23,7 +23,7 @@ export default function TabsLayout(): ReactNode {
       screenOptions={tabOptions(useTheme().colors, useSafeAreaInsets().bottom)}
       tabBar={(props) => (
         <>
-          <CaptureStrip isOnRecord={props.state.index === 0} />
+          {props.state.index > 0 && <CaptureStrip />}
           <BottomTabBar {...props} />
         </>
       )}

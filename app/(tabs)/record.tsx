@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { AnnotateSheet } from '@/components/capture/AnnotateSheet';
 import { CaptureCard } from '@/components/capture/CaptureCard';
-import { CaptureNotices } from '@/components/capture/CaptureNotices';
 import { DisputeBar } from '@/components/capture/DisputeBar';
 import { Page } from '@/components/common/Page';
+import { useOpenDraft } from '@/stores/capture.store';
 
 export default function RecordRoute(): ReactNode {
+  const draft = useOpenDraft();
   return (
     <>
       <Page inTab>
         <DisputeBar />
-        <CaptureNotices />
         <CaptureCard />
       </Page>
-      <AnnotateSheet />
+      {draft && <AnnotateSheet key={draft.eventId} draft={draft} />}
     </>
   );
 }

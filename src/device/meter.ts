@@ -2,8 +2,8 @@
 export type MicrophoneAccess = 'granted' | 'denied' | 'undetermined' | 'askable';
 
 export interface MeterListener {
-  /** The level of about 100 ms of sound, from −160 to 0. */
-  onSample(levelDbfs: number): void;
+  /** The level of about 100 ms of sound, from −160 to 0, which ended `ageMs` ago. */
+  onSample(levelDbfs: number, ageMs?: number): void;
   /** The sound stopped coming that long ago, as in a phone call. The microphone is released. */
   onError(silentMs: number): void;
 }

@@ -37,7 +37,7 @@ export interface SystemTheme {
   apply(appearance: Settings['appearance'], backdrop: string): void;
 }
 
-export type ShortcutId = 'measure' | 'heard';
+export type ShortcutId = 'measure' | 'heard' | 'bedside';
 
 /** Home-screen quick actions. They never travel as links, which any app could send. */
 export interface Shortcuts {

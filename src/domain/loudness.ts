@@ -22,15 +22,31 @@ export const toTenth = (db: number): number => Math.round(db * 10) / 10 + 0;
 export const approxDb = (levelDbfs: number, dbOffset: number): number =>
   clamp(levelDbfs + 100 + dbOffset, 0, MAX_DB);
 
-/** The peak and the energy average of a measurement; null when no sample is usable. */
+/** All that the peak and the average need, so that no sample has to be kept. */
+export interface LevelTotals {
+  count: number;
+  maxDb: number;
+  energy: number;
+}
+
+export const NO_LEVELS: LevelTotals = { count: 0, maxDb: 0, energy: 0 };
+
+export const withLevel = ({ count, maxDb, energy }: LevelTotals, db: number): LevelTotals => ({
+  count: count + 1,
+  maxDb: Math.max(maxDb, db),
+  energy: energy + 10 ** (db / 10),
+});
+
+/** The peak and the energy average; null with no sample. */
+export function loudnessOfTotals({ count, maxDb, energy }: LevelTotals): Loudness | null {
+  if (count === 0) return null;
+  const avgDb = Math.min(maxDb, 10 * Math.log10(energy / count));
+  return { peakDb: toTenth(maxDb), avgDb: toTenth(avgDb) };
+}
+
 export function loudnessOf(levelsDbfs: readonly number[], dbOffset: number): Loudness | null {
   const levels = levelsDbfs.filter(Number.isFinite).map((level) => approxDb(level, dbOffset));
-  if (levels.length === 0) return null;
-  const energy = levels.reduce((sum, db) => sum + 10 ** (db / 10), 0);
-  return {
-    peakDb: toTenth(Math.max(...levels)),
-    avgDb: toTenth(Math.min(Math.max(...levels), 10 * Math.log10(energy / levels.length))),
-  };
+  return loudnessOfTotals(levels.reduce(withLevel, NO_LEVELS));
 }
 
 /** The offset that makes a reading taken with no offset match a reference meter. */

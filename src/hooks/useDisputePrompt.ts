@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { revised } from '@/domain/record';
 import { useSaveDispute } from './mutations/useDisputeWrites';
 import { useActiveDispute, useDisputes } from './queries/useDisputes';
@@ -8,16 +9,18 @@ interface DisputePrompt {
   title: string;
   help: string;
   action: { title: string; onPress: () => void };
+  /** Set while the dispute switcher is to be shown. */
+  switcher?: { onClose: () => void };
 }
 
-/** Why no event can be logged now, and the way out. Undefined when one can. */
-export function useDisputePrompt(): DisputePrompt | undefined {
+/** For when no event can be logged: why not, and the way out. */
+export function useDisputePrompt(): DisputePrompt {
   const { t } = useWording();
   const dispute = useActiveDispute();
   const { disputes, unreadable } = useDisputes();
   const save = useSaveDispute();
+  const [isChoosing, setChoosing] = useState(false);
 
-  if (dispute?.status === 'active') return undefined;
   if (dispute) {
     const onPress = (): void => save.mutate(revised(dispute, { status: 'active' }));
     return {
@@ -30,9 +33,10 @@ export function useDisputePrompt(): DisputePrompt | undefined {
   return {
     title: t(`dispute.${reason}`),
     help: t(`dispute.${reason}Help`),
+    switcher: isChoosing ? { onClose: () => setChoosing(false) } : undefined,
     action:
       disputes.length > 0
-        ? { title: t('dispute.choose'), onPress: () => router.navigate('/settings') }
+        ? { title: t('dispute.choose'), onPress: () => setChoosing(true) }
         : { title: t('dispute.create'), onPress: () => router.navigate('/disputes/new') },
   };
 }

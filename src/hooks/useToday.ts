@@ -1,7 +1,8 @@
+import { startOfHour } from 'date-fns/startOfHour';
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { toDateKey, type DateKey } from '@/domain/localTime';
+import { toDateKey, toTimestamp, type DateKey, type Timestamp } from '@/domain/localTime';
 
 const MINUTE_MS = 60_000;
 
@@ -26,3 +27,6 @@ function subscribe(onChange: () => void): () => void {
 }
 
 export const useToday = (): DateKey => useSyncExternalStore(subscribe, () => toDateKey(Date.now()));
+
+export const useThisHour = (): Timestamp =>
+  useSyncExternalStore(subscribe, () => toTimestamp(startOfHour(Date.now())));

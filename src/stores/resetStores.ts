@@ -1,10 +1,8 @@
 import { useCaptureStore } from './capture.store';
-import { useDraftsStore } from './drafts.store';
 import { useReportStore } from './report.store';
 
 /** Forgets everything that is held in memory, as after Delete all. */
 export function resetStores(): void {
   useCaptureStore.setState(useCaptureStore.getInitialState());
-  useDraftsStore.setState(useDraftsStore.getInitialState());
   useReportStore.setState(useReportStore.getInitialState());
 }

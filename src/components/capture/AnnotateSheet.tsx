@@ -1,9 +1,13 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { isStuck } from '@/capture/drafts';
+import type { Draft } from '@/capture/state';
+import { detailsSchema, type EventDetails, type NoiseEvent } from '@/domain/event';
 import { clockOf } from '@/domain/localTime';
-import { useDraftSaving } from '@/hooks/capture/useDraftSaving';
-import { useKeepMeasuring } from '@/hooks/capture/useKeepMeasuring';
+import { useEvent } from '@/hooks/queries/useEvent';
 import { useWording } from '@/hooks/useWording';
-import { closeDraft, outcomeOf, putDraft, useOpenDraft, type Draft } from '@/stores/drafts.store';
+import { capture, useCaptureStore } from '@/stores/capture.store';
 import { DiscardDialog } from '../common/Confirm';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { DetailsFields } from '../events/DetailsFields';
@@ -12,27 +16,49 @@ import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
 import { TitleAndDetail } from '../ui/ListItem';
 import { Sheet } from '../ui/Sheet';
+import { KeepMeasuringButton } from './KeepMeasuringButton';
 
-function DraftSheet({ draft }: { draft: Draft }): ReactNode {
+function DetailsSheet({ draft, event }: { draft: Draft; event: NoiseEvent }): ReactNode {
   const words = useWording();
   const { t } = words;
-  const keepMeasuring = useKeepMeasuring();
-  const { save, flushDrafts, isSaving } = useDraftSaving();
   const [isAsking, setAsking] = useState(false);
-  const { event, changes, isStored, error } = draft;
-  const outcome = outcomeOf(draft);
+  const isAtLimit = useCaptureStore(
+    ({ notice }) => notice?.kind === 'limit' && notice.eventId === event.id,
+  );
+  const stored = { type: event.type, wokeMe: event.wokeMe ?? false, memo: event.memo ?? '' };
+  const { control, handleSubmit, setValues } = useForm({
+    resolver: zodResolver(detailsSchema),
+    defaultValues: { ...stored, ...draft.entered },
+  });
+  const values = useWatch({ control });
 
-  const discard = (): void => closeDraft(event.id);
-  const leave = (): void => (!isStored || changes.memo?.trim() ? setAsking(true) : discard());
+  // The machine gets each change, so that a screen lock or a crash loses none.
+  const change = (changes: Partial<EventDetails>): void => {
+    setValues(changes);
+    const { memo, ...others } = changes;
+    capture.enter(event.id, typeof memo === 'string' ? { memo } : others);
+  };
+  const isUnsaved = draft.status === 'unsaved';
+  const hasChanges =
+    values.type !== stored.type ||
+    values.wokeMe !== stored.wokeMe ||
+    values.memo?.trim() !== stored.memo;
+  const discard = (): void => {
+    capture.enter(event.id, stored);
+    capture.discardDraft(event.id);
+  };
+  const leave = (): void =>
+    isUnsaved || hasChanges ? setAsking(true) : capture.discardDraft(event.id);
+  const hasFailed = isStuck(draft);
 
   return (
     <Sheet
-      title={t(`sheet.${outcome}`)}
-      onDismiss={flushDrafts}
+      title={t(hasFailed ? 'sheet.failed' : isAtLimit ? 'sheet.limit' : 'sheet.saved')}
+      onDismiss={capture.flushDrafts}
       above={
         isAsking && (
           <DiscardDialog
-            {...(!isStored && {
+            {...(isUnsaved && {
               title: t('sheet.discardEvent'),
               help: t('sheet.discardEventHelp'),
             })}
@@ -42,36 +68,34 @@ function DraftSheet({ draft }: { draft: Draft }): ReactNode {
         )
       }
       actions={[
-        error
+        hasFailed
           ? { title: t('action.discard'), variant: 'danger', onPress: leave }
           : { title: t('sheet.skip'), variant: 'secondary', onPress: leave },
         {
-          title: t(error ? 'action.retry' : 'action.save'),
-          disabled: isSaving,
-          onPress: () => save(draft),
+          title: t(hasFailed ? 'action.retry' : 'action.save'),
+          onPress: handleSubmit(() => capture.saveDraft(event.id)),
         },
       ]}
     >
       <Row>
         <TitleAndDetail
-          title={`${clockOf(event.startedAt)} · ${words.duration(event.durationSec)}`}
+          title={`${clockOf(event.startedAt)} · ${words.length(event)}`}
           detail={readingText(event, words)}
         />
       </Row>
-      <ErrorBanner error={error} />
-      {outcome === 'limit' && (
-        <Button title={t('sheet.keepMeasuring')} icon="mic" onPress={keepMeasuring} />
+      <ErrorBanner error={draft.error} />
+      {hasFailed && (
+        <Button title={t('sheet.later')} variant="secondary" onPress={capture.flushDrafts} />
       )}
-      <DetailsFields
-        value={{ ...event, ...changes }}
-        onChange={(more) => putDraft({ ...draft, changes: { ...changes, ...more } })}
-      />
+      {isAtLimit && <KeepMeasuringButton />}
+      <DetailsFields value={values} onChange={change} />
     </Sheet>
   );
 }
 
 /** Type and memo for the event just logged. It also holds an event whose save failed. */
-export function AnnotateSheet(): ReactNode {
-  const draft = useOpenDraft();
-  return draft && <DraftSheet key={draft.event.id} draft={draft} />;
+export function AnnotateSheet({ draft }: { draft: Draft }): ReactNode {
+  const stored = useEvent(draft.disputeId, draft.eventId);
+  const event = draft.status === 'saved' ? stored : draft.event;
+  return event && <DetailsSheet draft={draft} event={event} />;
 }

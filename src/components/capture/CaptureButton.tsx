@@ -1,13 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useTapGuard } from '@/hooks/capture/useTapGuard';
 import { useWording } from '@/hooks/useWording';
 import { useCaptureStore } from '@/stores/capture.store';
 import { useTheme } from '@/theme/theme';
 import { opacity, radius, space } from '@/theme/tokens';
+import { guardTap } from '../ui/TapGuard';
 import { Text } from '../ui/Text';
-import { swellOf } from './LiveLevel';
+import { latestDb, swellOf } from './LiveLevel';
 
 const MAX_SWELL = 0.18;
 
@@ -17,8 +17,12 @@ function LevelRing(): ReactNode {
   const swell = useSharedValue(0);
   useEffect(
     () =>
-      useCaptureStore.subscribe(({ trace }) =>
-        swell.set(withTiming(swellOf(trace.at(-1) ?? 0), { duration: 100 })),
+      useCaptureStore.subscribe(({ measurement }) =>
+        swell.set(
+          withTiming(swellOf((measurement.status === 'measuring' && latestDb(measurement)) || 0), {
+            duration: 100,
+          }),
+        ),
       ),
     [swell],
   );
@@ -45,7 +49,6 @@ export function CaptureButton({
 }: CaptureButtonProps): ReactNode {
   const { t } = useWording();
   const { colors } = useTheme();
-  const { isResting, guarded } = useTapGuard();
   const tone = isMeasuring ? 'red' : 'accent';
   const label = t(isMeasuring ? 'record.stop' : 'record.start');
   return (
@@ -54,8 +57,8 @@ export function CaptureButton({
       <Pressable
         role="button"
         aria-label={label}
-        disabled={disabled || isResting}
-        onPress={guarded(onPress)}
+        disabled={disabled}
+        onPress={guardTap(onPress)}
         // Android's click sound would be measured.
         android_disableSound
         style={({ pressed }) => [

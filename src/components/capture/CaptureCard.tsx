@@ -1,48 +1,69 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useCapture } from '@/hooks/capture/useCapture';
-import { useTapGuard } from '@/hooks/capture/useTapGuard';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useCaptureTarget } from '@/hooks/capture/useCaptureTarget';
 import { useWording } from '@/hooks/useWording';
-import { useIsMeasuring } from '@/stores/capture.store';
+import { capture, useMeasuring } from '@/stores/capture.store';
 import { size, space } from '@/theme/tokens';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Layout';
+import { useIsTallScreen } from '../ui/useIsTallScreen';
 import { CaptureButton } from './CaptureButton';
+import { CaptureNotices } from './CaptureNotices';
 import { Readout } from './Readout';
-
-const ROOMY_SCREEN = 740;
 
 export function CaptureCard(): ReactNode {
   const { t } = useWording();
-  const { canLog, start, stop, logHeard } = useCapture();
-  const isMeasuring = useIsMeasuring();
-  const isRoomy = useWindowDimensions().height >= ROOMY_SCREEN;
-  const heard = useTapGuard();
+  const target = useCaptureTarget();
+  const isMeasuring = useMeasuring(() => true) ?? false;
+  const isTall = useIsTallScreen();
+  const others = [
+    { title: t('record.heard'), icon: 'ear-outline', act: capture.logHeard },
+    { title: t('bedside.title'), icon: 'moon-outline', act: capture.startBedside },
+  ] as const;
+
   return (
-    <Card style={[styles.card, !isRoomy && styles.tight]}>
-      <View style={styles.readout}>
-        <Readout isRoomy={isRoomy} />
-      </View>
+    <Card style={[styles.card, !isTall && styles.tight]}>
+      <ScrollView
+        nestedScrollEnabled
+        tabIndex={0}
+        style={styles.top}
+        contentContainerStyle={styles.topContent}
+      >
+        <CaptureNotices />
+        <Column gap="xs" style={styles.readout}>
+          <Readout />
+        </Column>
+      </ScrollView>
       <CaptureButton
-        diameter={isRoomy ? size.roomyCaptureButton : size.captureButton}
+        diameter={isTall ? size.roomyCaptureButton : size.captureButton}
         isMeasuring={isMeasuring}
-        disabled={!canLog && !isMeasuring}
-        onPress={isMeasuring ? stop : start}
+        disabled={!target && !isMeasuring}
+        onPress={() => (isMeasuring ? capture.stop() : target && capture.start(target))}
       />
-      <Button
-        title={t('record.heard')}
-        variant="ghost"
-        icon="ear-outline"
-        disabled={!canLog || isMeasuring || heard.isResting}
-        onPress={heard.guarded(logHeard)}
-      />
+      <Row wrap>
+        {others.map(({ title, icon, act }) => (
+          <Button
+            key={icon}
+            fill
+            compact={!isTall}
+            variant="secondary"
+            title={title}
+            icon={icon}
+            disabled={!target || isMeasuring}
+            onPress={() => target && act(target)}
+          />
+        ))}
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: space.xl },
-  tight: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.xs },
-  // It takes the free height, so the button stays put and near the thumb whatever shows above.
-  readout: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  tight: { gap: space.xs, padding: space.xs + 2 },
+  // It takes the free height and scrolls, so the buttons stay put whatever shows above them.
+  top: { flexGrow: 1, flexBasis: 0, minHeight: size.touch * 2 },
+  topContent: { flexGrow: 1, gap: space.xs },
+  readout: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 });

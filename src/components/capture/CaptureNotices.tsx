@@ -1,70 +1,43 @@
 import type { ReactNode } from 'react';
-import { clockOf } from '@/domain/localTime';
-import { useSaveSettings } from '@/hooks/mutations/useSettingsWrites';
+import { isStuck } from '@/capture/drafts';
 import { useActiveDispute, useDisputes } from '@/hooks/queries/useDisputes';
-import { useMicrophoneAccess, useSetMicrophoneAccess } from '@/hooks/queries/useMicrophoneAccess';
-import { useSettings } from '@/hooks/queries/useSettings';
 import { useWording } from '@/hooks/useWording';
-import { bestEffort } from '@/lib/bestEffort';
-import { useServices } from '@/services/services';
-import { useCaptureStore } from '@/stores/capture.store';
-import { openDraft, useDraftsStore } from '@/stores/drafts.store';
+import { capture, useCaptureStore } from '@/stores/capture.store';
 import { UnreadableBanner } from '../common/ReadFailure';
 import { Banner } from '../ui/Banner';
+import { MicrophoneNotice } from './MicrophoneNotice';
 
-function MicrophoneNotice(): ReactNode {
+/** Drafts that were put aside: not saved yet, or with a memo that is too long. */
+function DraftNotice(): ReactNode {
   const { t } = useWording();
-  const { meter, links } = useServices();
-  const access = useMicrophoneAccess();
-  const setAccess = useSetMicrophoneAccess();
-  const hasFailed = useCaptureStore((state) => state.microphoneFailed);
-  const { microphoneOffered } = useSettings();
-  const saveSettings = useSaveSettings();
+  const aside = useCaptureStore(({ drafts }) => drafts).filter(({ isOpen }) => !isOpen);
+  const stuck = aside.filter(isStuck);
+  const draft = stuck.at(0) ?? aside.find(({ writeId }) => writeId === null);
+  if (!draft) return null;
 
-  if (access === 'denied' || hasFailed) {
-    return (
-      <Banner
-        icon="mic-off"
-        text={t(access === 'denied' ? 'record.denied' : 'record.microphoneFailed')}
-        actions={[{ title: t('record.openSettings'), onPress: links.openAppSettings }]}
-      />
-    );
-  }
-  if (access !== 'undetermined' || microphoneOffered) return null;
+  const review = {
+    title: t('record.review'),
+    onPress: () => capture.openDraft(draft.disputeId, draft.eventId),
+  };
+  if (stuck.length === 0) return <Banner text={t('record.memoTooLong')} actions={[review]} />;
   return (
     <Banner
-      tone="accent"
-      icon="mic"
-      text={t('record.offer')}
-      actions={[
-        {
-          title: t('record.notNow'),
-          onPress: () => saveSettings.mutate({ microphoneOffered: true }),
-        },
-        {
-          title: t('record.allow'),
-          onPress: () => bestEffort(meter.requestAccess().then(setAccess)),
-        },
-      ]}
+      tone="red"
+      title={t('sheet.failed')}
+      text={t('record.unsaved', { count: stuck.length })}
+      actions={[review, { title: t('action.retry'), onPress: capture.flushDrafts }]}
     />
   );
 }
 
 export function CaptureNotices(): ReactNode {
-  const { t } = useWording();
   const { unreadable } = useDisputes();
   const isOpen = useActiveDispute()?.status === 'active';
-  const parked = useDraftsStore(({ drafts }) => drafts.find(({ isParked }) => isParked)?.event);
   return (
     <>
+      <DraftNotice />
       <UnreadableBanner count={unreadable} of="unreadableDisputes" />
       {isOpen && <MicrophoneNotice />}
-      {parked && (
-        <Banner
-          text={t('record.parked', { time: clockOf(parked.startedAt) })}
-          actions={[{ title: t('record.review'), onPress: () => openDraft(parked) }]}
-        />
-      )}
     </>
   );
 }

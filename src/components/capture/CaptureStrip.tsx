@@ -1,83 +1,63 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCapture } from '@/hooks/capture/useCapture';
-import { useFlushDrafts } from '@/hooks/capture/useFlushDrafts';
-import { useKeepMeasuring } from '@/hooks/capture/useKeepMeasuring';
-import { useShortcuts } from '@/hooks/capture/useShortcuts';
+import { isStuck } from '@/capture/drafts';
+import type { CaptureState } from '@/capture/state';
 import { useWording } from '@/hooks/useWording';
 import { showRecord } from '@/lib/navigation';
-import { useIsMeasuring } from '@/stores/capture.store';
-import { outcomeOf, useOpenDraft } from '@/stores/drafts.store';
+import { capture, useCaptureStore } from '@/stores/capture.store';
 import { useTheme } from '@/theme/theme';
 import { size, space } from '@/theme/tokens';
-import { Button, type ButtonProps } from '../ui/Button';
-import { Icon, type IconName } from '../ui/Icon';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { ElapsedClock } from './ElapsedClock';
+import { KeepMeasuringButton } from './KeepMeasuringButton';
 
-interface StripProps {
-  tone: 'red' | 'accent';
-  icon: IconName;
-  action: ButtonProps;
-  children: ReactNode;
+const LOOKS = {
+  measuring: { tone: 'red', icon: 'radio-button-on', action: 'record.stop' },
+  failed: { tone: 'red', icon: 'alert-circle', action: 'record.review' },
+  limit: { tone: 'accent', icon: 'checkmark-circle', action: null },
+  saved: { tone: 'accent', icon: 'checkmark-circle', action: 'record.addDetails' },
+} as const;
+
+function statusOf({ measurement, drafts, notice }: CaptureState): keyof typeof LOOKS | null {
+  if (measurement.status === 'measuring') return 'measuring';
+  if (drafts.some(isStuck)) return 'failed';
+  if (!drafts.some(({ isOpen }) => isOpen)) return null;
+  return notice?.kind === 'limit' ? 'limit' : 'saved';
 }
 
-function Strip({ tone, icon, action, children }: StripProps): ReactNode {
+function finishOnRecord(): void {
+  capture.stop();
+  showRecord();
+}
+
+/** Capturing, as every screen but Record shows it. */
+export function CaptureStrip(): ReactNode {
+  const { t } = useWording();
   const { colors } = useTheme();
+  const status = useCaptureStore(statusOf);
+  if (!status) return null;
+  const { tone, icon, action } = LOOKS[status];
   return (
     <Row style={[styles.strip, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon name={icon} color={tone} size={size.smallIcon} />
       <Text variant="label" fill>
-        {children}
+        {status === 'measuring' ? (
+          <>
+            {t('record.measuring')} <ElapsedClock variant="label" />
+          </>
+        ) : (
+          t(`sheet.${status}`)
+        )}
       </Text>
-      <Button compact variant="ghost" {...action} />
+      {action ? (
+        <Button compact variant="ghost" title={t(action)} onPress={finishOnRecord} />
+      ) : (
+        <KeepMeasuringButton compact variant="ghost" />
+      )}
     </Row>
-  );
-}
-
-/**
- * Capturing, as the other tabs see it. It is mounted for as long as the tabs are, so it also
- * keeps the listeners that must work on any of them. No `memo`: React 19.2 leaves effect events
- * stale inside one.
- */
-export function CaptureStrip({ isOnRecord }: { isOnRecord: boolean }): ReactNode {
-  useFlushDrafts();
-  useShortcuts();
-  const { t } = useWording();
-  const { stop } = useCapture();
-  const keepMeasuring = useKeepMeasuring();
-  const isMeasuring = useIsMeasuring();
-  const draft = useOpenDraft();
-
-  if (isOnRecord) return null;
-  if (isMeasuring) {
-    const onPress = (): void => {
-      stop();
-      showRecord();
-    };
-    return (
-      <Strip tone="red" icon="radio-button-on" action={{ title: t('record.stop'), onPress }}>
-        {t('record.measuring')} <ElapsedClock variant="label" />
-      </Strip>
-    );
-  }
-  if (!draft) return null;
-
-  const outcome = outcomeOf(draft);
-  const actions = {
-    saved: { title: t('record.addDetails'), onPress: showRecord },
-    limit: { title: t('sheet.keepMeasuring'), onPress: keepMeasuring },
-    failed: { title: t('record.review'), onPress: showRecord },
-  };
-  return (
-    <Strip
-      tone={draft.error ? 'red' : 'accent'}
-      icon={draft.error ? 'alert-circle' : 'checkmark-circle'}
-      action={actions[outcome]}
-    >
-      {t(`sheet.${outcome}`)}
-    </Strip>
   );
 }
 

@@ -2,13 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useActiveDispute } from '@/hooks/queries/useDisputes';
 import { useTodayCount } from '@/hooks/queries/useTodayCount';
-import { useOnAppState } from '@/hooks/useOnAppState';
 import { useWording } from '@/hooks/useWording';
 import { useIsMeasuring } from '@/stores/capture.store';
-import { DisputePicker } from '../disputes/DisputePicker';
+import { DisputeSwitcher } from '../disputes/DisputeSwitcher';
 import { Chip } from '../ui/Chip';
 import { Row } from '../ui/Layout';
-import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
 function TodayCount({ disputeId }: { disputeId: string }): ReactNode {
@@ -26,8 +24,6 @@ export function DisputeBar(): ReactNode {
   const dispute = useActiveDispute();
   const isMeasuring = useIsMeasuring();
   const [isSwitching, setSwitching] = useState(false);
-  const close = (): void => setSwitching(false);
-  useOnAppState('background', close);
 
   if (!dispute) return null;
   return (
@@ -41,15 +37,7 @@ export function DisputeBar(): ReactNode {
         onPress={() => setSwitching(true)}
       />
       <TodayCount disputeId={dispute.id} />
-      {isSwitching && (
-        <Sheet
-          title={t('dispute.switch')}
-          onDismiss={close}
-          actions={[{ title: t('action.close'), variant: 'ghost', onPress: close }]}
-        >
-          <DisputePicker onDone={close} />
-        </Sheet>
-      )}
+      {isSwitching && <DisputeSwitcher onClose={() => setSwitching(false)} />}
     </Row>
   );
 }

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMicrophoneAccess } from '@/hooks/queries/useMicrophoneAccess';
+import { TRACE_LENGTH } from '@/capture/measurement';
+import type { Measuring } from '@/capture/state';
+import { approxDb } from '@/domain/loudness';
 import { useWording } from '@/hooks/useWording';
 import { approx } from '@/i18n/wording';
-import { TRACE_LENGTH, useCaptureStore } from '@/stores/capture.store';
+import { useMeasuring } from '@/stores/capture.store';
 import { useTheme } from '@/theme/theme';
 import { radius, space, type TypeStyle } from '@/theme/tokens';
+import { LiveText } from '../ui/LiveText';
 import { Text } from '../ui/Text';
 
 const QUIET_DB = 30;
@@ -27,23 +30,28 @@ export function LevelFigure({ db, variant }: { db?: number; variant: TypeStyle }
   );
 }
 
+export function latestDb({ trace, dbOffset, microphone }: Measuring): number | undefined {
+  return microphone.status === 'live' ? approxDb(trace[trace.length - 1], dbOffset) : undefined;
+}
+
 export function LiveLevel({ variant }: { variant: TypeStyle }): ReactNode {
   const { t } = useWording();
-  const db = useCaptureStore(({ trace }) => trace.at(-1));
-  const hasFailed = useCaptureStore((state) => state.microphoneFailed);
-  if (useMicrophoneAccess() !== 'denied' && !hasFailed)
+  const db = useMeasuring(latestDb);
+  const status = useMeasuring(({ microphone }) => microphone.status);
+  if (status !== 'silent' && status !== 'denied' && status !== 'failed')
     return <LevelFigure db={db} variant={variant} />;
   return (
-    <Text variant="note" color="secondary" centered>
-      {t('record.timingOnly')}
-    </Text>
+    <LiveText variant="label" color={status === 'silent' ? 'amber' : 'secondary'} centered>
+      {t(status === 'silent' ? 'record.noSound' : 'record.timingOnly')}
+    </LiveText>
   );
 }
 
 export function LevelTrace(): ReactNode {
   const { colors } = useTheme();
-  const trace = useCaptureStore((state) => state.trace);
-  if (trace.length === 0) return null;
+  const measuring = useMeasuring((running) => running);
+  if (measuring?.microphone.status !== 'live') return null;
+  const trace = measuring.trace.map((level) => approxDb(level, measuring.dbOffset));
   return (
     <View aria-hidden style={styles.trace}>
       {trace.map((db, index) => (

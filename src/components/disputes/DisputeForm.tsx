@@ -4,7 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
 import {
   DISPUTE_STATUSES,
-  disputeFieldsSchema,
+  disputeFormSchema,
   NAME_LIMIT,
   SOURCE_LIMIT,
   type Dispute,
@@ -12,12 +12,12 @@ import {
 import { newRecord, revised } from '@/domain/record';
 import { useDeleteDispute, useSaveDispute } from '@/hooks/mutations/useDisputeWrites';
 import { useDisputes } from '@/hooks/queries/useDisputes';
+import { useSettings } from '@/hooks/queries/useSettings';
 import { useToday } from '@/hooks/useToday';
 import { useWording } from '@/hooks/useWording';
 import { describeInvalid } from '@/i18n/errors';
 import { goBack, showRecord } from '@/lib/navigation';
 import { RestoreButton } from '../backup/RestoreButton';
-import { DeleteButton } from '../common/Confirm';
 import { CountedField } from '../common/CountedField';
 import { DateField } from '../common/DateField';
 import { FormExit } from '../common/FormExit';
@@ -25,6 +25,7 @@ import { Page } from '../common/Page';
 import { Card } from '../ui/Card';
 import { Choice } from '../ui/Choice';
 import { Text } from '../ui/Text';
+import { DeleteDisputeButton } from './DeleteDisputeButton';
 
 /** Edits the dispute, or creates one when none is given. */
 export function DisputeForm({ dispute }: { dispute?: Dispute }): ReactNode {
@@ -39,7 +40,7 @@ export function DisputeForm({ dispute }: { dispute?: Dispute }): ReactNode {
   const today = useToday();
 
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(disputeFieldsSchema),
+    resolver: zodResolver(disputeFormSchema),
     defaultValues: {
       name: dispute?.name ?? '',
       sourceDescription: dispute?.sourceDescription ?? '',
@@ -51,6 +52,8 @@ export function DisputeForm({ dispute }: { dispute?: Dispute }): ReactNode {
   const { field: source } = useController({ control, name: 'sourceDescription' });
   const { field: start } = useController({ control, name: 'startDate' });
   const { field: status } = useController({ control, name: 'status' });
+  const { activeDisputeId } = useSettings();
+  const isOtherClosed = status.value === 'closed' && dispute?.id !== activeDisputeId;
   const submit = handleSubmit((fields) =>
     save.mutate(dispute ? revised(dispute, fields) : { ...newRecord(newId), ...fields }),
   );
@@ -79,7 +82,13 @@ export function DisputeForm({ dispute }: { dispute?: Dispute }): ReactNode {
           value={source.value}
           onChangeText={source.onChange}
         />
-        <DateField label={t('dispute.startDate')} value={start.value} onChange={start.onChange} />
+        <DateField
+          label={t('dispute.startDate')}
+          latest={today}
+          value={start.value}
+          onChange={start.onChange}
+          error={describeInvalid(formState.errors.startDate, words)}
+        />
         <Choice
           label={t('dispute.status')}
           help={t('dispute.statusHelp')}
@@ -94,19 +103,11 @@ export function DisputeForm({ dispute }: { dispute?: Dispute }): ReactNode {
           <RestoreButton onRestored={() => setRestored(true)} />
         </Card>
       )}
-      {dispute && (
-        <DeleteButton
-          title={t('dispute.delete')}
-          question={t('dispute.confirmDelete')}
-          help={t('dispute.deleteHelp')}
-          write={remove}
-          target={dispute.id}
-        />
-      )}
+      {dispute && <DeleteDisputeButton dispute={dispute} write={remove} />}
       <FormExit
         isDirty={formState.isDirty}
         isDone={save.isSuccess || remove.isSuccess || isRestored}
-        onDone={remove.isSuccess ? goBack : showRecord}
+        onDone={remove.isSuccess || isOtherClosed ? goBack : showRecord}
       />
     </Page>
   );

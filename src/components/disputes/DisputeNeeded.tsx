@@ -4,14 +4,16 @@ import { useDisputePrompt } from '@/hooks/useDisputePrompt';
 import { Page } from '../common/Page';
 import { UnreadableBanner } from '../common/ReadFailure';
 import { StatusMessage } from '../common/StatusMessage';
+import { DisputeSwitcher } from './DisputeSwitcher';
 
 /** Asks the person to create, choose or reopen a dispute. */
 export function DisputeNeeded(): ReactNode {
-  const prompt = useDisputePrompt();
+  const { switcher, ...prompt } = useDisputePrompt();
   return (
     <Page>
       <UnreadableBanner count={useDisputes().unreadable} of="unreadableDisputes" />
-      {prompt && <StatusMessage icon="folder-open-outline" {...prompt} />}
+      <StatusMessage icon="folder-open-outline" {...prompt} />
+      {switcher && <DisputeSwitcher {...switcher} />}
     </Page>
   );
 }

@@ -1,8 +1,10 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Dispute } from '@/domain/dispute';
 import { useSaveSettings } from '@/hooks/mutations/useSettingsWrites';
 import { useActiveDispute, useDisputes } from '@/hooks/queries/useDisputes';
+import { useEventCount } from '@/hooks/queries/useEventCount';
 import { useWording } from '@/hooks/useWording';
 import { useIsMeasuring } from '@/stores/capture.store';
 import { ErrorBanner } from '../common/ErrorBanner';
@@ -15,13 +17,24 @@ import { Row } from '../ui/Layout';
 import { TitleAndDetail } from '../ui/ListItem';
 import { Touchable } from '../ui/Touchable';
 
+function DisputeSummary({ dispute }: { dispute: Dispute }): ReactNode {
+  const { t, date } = useWording();
+  const count = useEventCount(dispute.id);
+  const facts = [
+    t(`dispute.statuses.${dispute.status}`),
+    count !== undefined && t('terms.events', { count }),
+    t('dispute.since', { date: date(dispute.startDate, 'compact') }),
+  ];
+  return <TitleAndDetail title={dispute.name} detail={facts.filter(Boolean).join(' · ')} />;
+}
+
 interface DisputePickerProps {
   /** The person has switched, or is leaving to edit or create one. */
   onDone?: () => void;
 }
 
 export function DisputePicker({ onDone }: DisputePickerProps): ReactNode {
-  const { t, date } = useWording();
+  const { t } = useWording();
   const { disputes, unreadable } = useDisputes();
   const active = useActiveDispute();
   const saveSettings = useSaveSettings();
@@ -35,29 +48,29 @@ export function DisputePicker({ onDone }: DisputePickerProps): ReactNode {
     <>
       {isMeasuring && <Banner tone="accent" icon="lock-closed" text={t('dispute.locked')} />}
       <UnreadableBanner count={unreadable} of="unreadableDisputes" />
-      {disputes.map(({ id, name, status, startDate }) => (
-        <Row key={id}>
+      {disputes.map((dispute) => (
+        <Row key={dispute.id}>
           <Touchable
             role="radio"
-            aria-checked={id === active?.id}
+            guarded
+            aria-checked={dispute.id === active?.id}
             disabled={isMeasuring}
-            onPress={() => saveSettings.mutate({ activeDisputeId: id }, { onSuccess: onDone })}
+            onPress={() =>
+              saveSettings.mutate({ activeDisputeId: dispute.id }, { onSuccess: onDone })
+            }
             style={styles.choice}
           >
             <Icon
-              name={id === active?.id ? 'radio-button-on' : 'radio-button-off'}
+              name={dispute.id === active?.id ? 'radio-button-on' : 'radio-button-off'}
               color="accent"
             />
-            <TitleAndDetail
-              title={name}
-              detail={`${t(`dispute.statuses.${status}`)} · ${t('dispute.since', { date: date(startDate, 'compact') })}`}
-            />
+            <DisputeSummary dispute={dispute} />
           </Touchable>
           <IconButton
             icon="create-outline"
-            label={t('dispute.edit', { name })}
+            label={t('dispute.edit', { name: dispute.name })}
             disabled={isMeasuring}
-            onPress={() => open({ pathname: '/disputes/[id]', params: { id } })}
+            onPress={() => open({ pathname: '/disputes/[id]', params: { id: dispute.id } })}
           />
         </Row>
       ))}

@@ -32,7 +32,7 @@ function listen(microphone: Microphone, listener: MeterListener): Session {
     if (toSkip > 0) toSkip--;
     else held.push(level);
     const released = held.length > BLOCKS_BEFORE_TOUCH ? held.shift() : null;
-    if (typeof released === 'number') listener.onSample(released);
+    if (typeof released === 'number') listener.onSample(released, held.length * BLOCK_MS);
   });
 
   // The stream reports no interruption and no read error: its buffers just stop.

@@ -5,6 +5,7 @@ import type { ShortcutId, Shortcuts } from '../system';
 const ACTIONS: readonly { id: ShortcutId; icon: string }[] = [
   { id: 'measure', icon: 'symbol:mic' },
   { id: 'heard', icon: 'symbol:ear' },
+  { id: 'bedside', icon: 'symbol:moon' },
 ];
 /** Any later, and it would log a noise at a time when none was heard. */
 const MAX_WAIT_MS = 60_000;

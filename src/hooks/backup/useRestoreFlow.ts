@@ -4,7 +4,6 @@ import { applyRestore, planRestore, type RestorePlan } from '@/backup/restore';
 import { withErrorCode } from '@/domain/appError';
 import { stageOf, throwIfCancelled } from '@/lib/job';
 import { useServices } from '@/services/services';
-import { followDeleted } from '@/stores/drafts.store';
 import { useReread } from '../queries/useReread';
 import { useJob, type JobRunner } from '../useJob';
 import { useToast } from '../useToast';
@@ -44,8 +43,6 @@ export function useRestoreFlow(onRestored?: () => void): RestoreFlow {
     choose: () => void choose().catch(toast.failure),
     restore: (accepted) =>
       run(async (job) => {
-        const replaced = accepted.merges.flatMap(({ events }) => events.records);
-        followDeleted((event) => replaced.some(({ id }) => id === event.id));
         await applyRestore(accepted, repository, job).finally(reread);
         setPlan(null);
         toast.success(t('restore.done'));

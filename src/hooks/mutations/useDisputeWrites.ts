@@ -3,13 +3,13 @@ import type { Dispute } from '@/domain/dispute';
 import { withoutRecord, withRecords } from '@/domain/record';
 import { useServices } from '@/services/services';
 import type { DisputeList } from '@/storage/repository';
-import { followDeleted } from '@/stores/drafts.store';
+import { capture } from '@/stores/capture.store';
 import { keys, patchCache } from '../queries/queryClient';
 import { useSettings } from '../queries/useSettings';
 import { useSaveSettings } from './useSettingsWrites';
 import { useWrite, type Write } from './useWrite';
 
-/** Saving a dispute also selects it. */
+/** Saving an open dispute also selects it. */
 export function useSaveDispute(): Write<Dispute> {
   const { repository } = useServices();
   const client = useQueryClient();
@@ -20,7 +20,8 @@ export function useSaveDispute(): Write<Dispute> {
       ...list,
       disputes: withRecords(list.disputes, [dispute]),
     }));
-    await saveSettings.mutateAsync({ activeDisputeId: dispute.id });
+    if (dispute.status === 'active')
+      await saveSettings.mutateAsync({ activeDisputeId: dispute.id });
   });
 }
 
@@ -31,7 +32,7 @@ export function useDeleteDispute(): Write<string> {
   const saveSettings = useSaveSettings();
   return useWrite(async (id) => {
     await repository.deleteDispute(id);
-    followDeleted(({ disputeId }) => disputeId === id);
+    capture.noteDeleted([id]);
     patchCache<DisputeList>(client, keys.disputes, (list) => ({
       ...list,
       disputes: withoutRecord(list.disputes, id),

@@ -1,43 +1,25 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import type { NoiseEvent } from '@/domain/event';
-import { logWith, logWithout, type EventLog } from '@/domain/log';
-import { revised } from '@/domain/record';
 import { useServices } from '@/services/services';
-import { followDeleted, followSaved } from '@/stores/drafts.store';
-import { keys, patchCache } from '../queries/queryClient';
+import { capture } from '@/stores/capture.store';
+import { deleteEvents, moveEvents, saveEvents } from './eventWrites';
 import { useWrite, type Write } from './useWrite';
 
-function patchLog(client: QueryClient, id: string, change: (log: EventLog) => EventLog): void {
-  patchCache(client, keys.logs(id), change);
-  void client.invalidateQueries({ queryKey: keys.count(id) });
-}
-
-function forget(client: QueryClient, events: readonly NoiseEvent[]): void {
-  const ids = new Set(events.map(({ id }) => id));
-  patchLog(client, events[0].disputeId, (log) => logWithout(log, ids));
-  followDeleted(({ id }) => ids.has(id));
-}
-
-/** Saves one or more events of one dispute, all or none. */
 export function useSaveEvents(): Write<readonly NoiseEvent[]> {
   const { repository } = useServices();
   const client = useQueryClient();
   return useWrite(async (events) => {
-    const { disputeId } = events[0];
-    if (events.length === 1) await repository.saveEvent(events[0]);
-    else await repository.saveEvents(disputeId, events);
-    patchLog(client, disputeId, (log) => logWith(log, events));
-    followSaved(events);
+    await saveEvents(client, repository, events);
+    capture.noteSaved(events);
   });
 }
 
-/** Deletes one or more events of one dispute, all or none. */
 export function useDeleteEvents(): Write<readonly NoiseEvent[]> {
   const { repository } = useServices();
   const client = useQueryClient();
   return useWrite(async (events) => {
-    await repository.deleteEvents(events[0].disputeId, events);
-    forget(client, events);
+    await deleteEvents(client, repository, events);
+    capture.noteDeleted(events.map(({ id }) => id));
   });
 }
 
@@ -45,9 +27,6 @@ export function useMoveEvents(): Write<{ events: readonly NoiseEvent[]; toDisput
   const { repository } = useServices();
   const client = useQueryClient();
   return useWrite(async ({ events, toDisputeId }) => {
-    const moved = events.map((event) => revised(event, { disputeId: toDisputeId }));
-    await repository.moveEvents(events[0].disputeId, moved);
-    forget(client, events);
-    patchLog(client, toDisputeId, (log) => logWith(log, moved));
+    capture.noteSaved(await moveEvents(client, repository, events, toDisputeId));
   });
 }

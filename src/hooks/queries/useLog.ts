@@ -20,7 +20,7 @@ export interface DisputeRecords {
 function windowOf(span: LogSpan): RecentWindow | undefined {
   if (span === 'whole') return undefined;
   return {
-    since: shiftDate(toDateKey(Date.now()), span === 'month' ? -29 : 0),
+    since: shiftDate(toDateKey(Date.now()), span === 'month' ? -29 : -1),
     atLeast: SCREENFUL,
   };
 }

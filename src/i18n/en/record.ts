@@ -11,16 +11,17 @@ export const record = {
   logged: 'Logged at {{time}}',
   undo: 'Undo',
   addDetails: 'Add details',
-  offer:
-    'The microphone only measures loudness; no sound is recorded. Allow it now, so the question doesn’t come mid-noise.',
-  allow: 'Allow microphone',
-  notNow: 'Not now',
-  denied:
-    'Microphone access is off, so loudness will not be captured. Time and duration are still logged.',
-  openSettings: 'Open system settings',
-  microphoneFailed:
-    'The microphone didn’t start, so loudness will not be captured. Another app may be using it.',
-  parked: 'Your memo from {{time}} is too long. Only its start is saved so far.',
+  memoTooLong: 'A memo is too long. Only its start is saved so far.',
+  unsaved: '{{count, number}} events are waiting. Keep the app open until they are saved.',
+  unsaved_one: '1 event is waiting. Keep the app open until it is saved.',
+  noSound: 'No sound is arriving',
+  notRecorded: 'No sound is recorded',
+  peak: 'Peak so far {{level}} (reference)',
+  limitNear: 'Stops at 5 minutes, in {{left}}',
+  limitReached: 'The measurement stopped at 5 minutes.',
+  undone: 'Undone. The {{time}} event was removed.',
+  latest: '{{when}}, {{span}} · {{events}}',
+  when: { tonight: 'Tonight', lastNight: 'Last night', today: 'Today', yesterday: 'Yesterday' },
   review: 'Review',
 } as const;
 
@@ -29,7 +30,46 @@ export const sheet = {
   limit: 'Logged, 5-minute limit',
   failed: 'Not saved yet',
   skip: 'Skip',
+  later: 'Put aside for now',
   keepMeasuring: 'Keep measuring',
   discardEvent: 'Discard this event?',
   discardEventHelp: 'It has not been saved, and can’t be brought back.',
+} as const;
+
+/** Each `More` is left out on a small screen. */
+export const microphone = {
+  offer: 'The microphone only measures loudness; no sound is recorded.',
+  offerMore: 'Allow it now, so the question doesn’t come mid-noise.',
+  allow: 'Allow microphone',
+  notNow: 'Not now',
+  denied: 'Microphone access is off, so loudness will not be captured.',
+  deniedMore: 'Time and duration are still logged.',
+  failed: 'The microphone didn’t start, so loudness will not be captured.',
+  failedMore: 'Another app may be using it.',
+  openSettings: 'Open system settings',
+} as const;
+
+export const bedside = {
+  title: 'Bedside mode',
+  log: 'Log this noise',
+  end: 'End bedside mode',
+  how: 'Tap anywhere, up to {{seconds}} seconds after a noise. It is logged from when it began.',
+  points: {
+    place: 'Lay the phone on a table, on its charger.',
+    noSound: 'No sound is recorded.',
+    onlyTaps: 'Nothing is logged without a tap.',
+    ownSounds: 'Your own sounds count too.',
+    otherAudio: 'On an iPhone, other audio stops.',
+  },
+  logged: '{{time}} · {{level}} dB (reference)',
+  loggedNoLevel: '{{time}} · No level measured',
+  count: '{{events}} so far',
+  again: 'Tap anywhere to log a noise',
+  denied: 'Microphone access is off. Taps are logged with no level.',
+  lost: 'No sound is arriving. Trying again; until then, taps are logged with no level.',
+  ended: {
+    person: 'You ended bedside mode at {{time}}.',
+    left: 'Bedside mode ended at {{time}}, because you left the app or locked the phone.',
+    timeUp: 'Bedside mode ended at {{time}}, after 10 hours.',
+  },
 } as const;

@@ -32,8 +32,8 @@ export const dispute = {
   statusHelp: 'A closed dispute can be viewed and reported, but takes no new events.',
   since: 'since {{date}}',
   delete: 'Delete dispute',
-  confirmDelete: 'Delete this dispute?',
-  deleteHelp: 'All its events and steps are deleted with it.',
+  confirmDelete: 'Delete “{{name}}”?',
+  deleteHelp: 'Its {{events}} and all its steps are deleted with it.',
   switch: 'Switch dispute',
   edit: 'Edit {{name}}',
   add: 'New dispute',
@@ -67,6 +67,7 @@ export const settings = {
 
 export const calibration = {
   title: 'Calibration',
+  current: 'dB offset: {{offset}}',
   offset: 'dB offset',
   help: 'From −20 to +20. It applies to later measurements only, and reports show it.',
   apply: 'Apply',

@@ -35,8 +35,8 @@ export const dispute: Translation<typeof en.dispute> = {
   statusHelp: '종료된 분쟁은 조회와 보고서 작성만 할 수 있습니다.',
   since: '{{date}}부터',
   delete: '분쟁 삭제',
-  confirmDelete: '이 분쟁을 삭제할까요?',
-  deleteHelp: '이 분쟁의 소음 기록과 대응 경과도 모두 삭제됩니다.',
+  confirmDelete: '“{{name}}” 분쟁을 삭제할까요?',
+  deleteHelp: '이 분쟁의 소음 기록 {{events}}과 대응 경과도 모두 삭제됩니다.',
   switch: '분쟁 전환',
   edit: '{{name}} 수정',
   add: '새 분쟁 등록',
@@ -70,6 +70,7 @@ export const settings: Translation<typeof en.settings> = {
 
 export const calibration: Translation<typeof en.calibration> = {
   title: '측정값 보정',
+  current: 'dB 보정값: {{offset}}',
   offset: 'dB 보정값',
   help: '−20부터 +20까지 입력할 수 있습니다. 이후 측정에만 적용되며 보고서에 표시됩니다.',
   apply: '적용',

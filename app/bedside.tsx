@@ -1,0 +1,11 @@
+import { useEffect, type ReactNode } from 'react';
+import { BedsidePage } from '@/components/bedside/BedsidePage';
+import { showRecord } from '@/lib/navigation';
+import { capture, useIsBedside } from '@/stores/capture.store';
+
+/** Lasts exactly as long as the mode, whichever of the two ends first. */
+export default function BedsideRoute(): ReactNode {
+  const isOn = useIsBedside();
+  useEffect(() => (isOn ? capture.endBedside : showRecord()), [isOn]);
+  return isOn && <BedsidePage />;
+}
