@@ -53,6 +53,7 @@ test('the offset takes what people type, and applies to later measurements only'
 }) => {
   await app.beginWith({ events: [anEvent()] });
   await app.tab('settings');
+  await app.tap('Calibration');
   await app.field('dB offset').fill('21');
   await app.tap('Apply');
   await app.see('Enter a number from −20 to +20.');

@@ -35,7 +35,7 @@ test('a measurement shows its level, keeps the screen awake, and leaves no file'
 
 test('a sample redraws only the live level', async () => {
   await start();
-  await hear(-40, 1200);
+  await hear(-10, 1200);
   const texts = () => screen.getAllByText(/./);
   const before = new Set(texts().map(({ props }) => props));
   await hear(-20, 300);
@@ -124,8 +124,9 @@ test('a Stop before the start has finished still releases the microphone', async
 });
 
 test('a double tap starts one measurement', async () => {
-  await start();
-  await tap('Stop');
+  app = await launch();
+  await tap('Start measuring', 500);
+  await tap('Stop', 505);
   await hear(-40, 2000);
   await tap('Stop');
   await expectOneEvent({ durationSec: 2 });

@@ -55,6 +55,7 @@ test('Help dials the configured number and opens the configured page', async () 
 
 test('calibration sets the offset from a reference meter, saves no event, and ends on leaving', async () => {
   const app = await launch({ url: '/settings' });
+  await tap('Calibration');
   await tap('Match a reference meter');
   await hear(-40, 2000);
   fireEvent.changeText(screen.getByLabelText('Reference meter shows (dB)'), '63,5');
@@ -68,8 +69,12 @@ test('calibration sets the offset from a reference meter, saves no event, and en
 
 test('the quick actions log and measure, from any screen', async () => {
   const app = await launch({ url: '/settings' });
-  expect(phone.shortcuts).toMatchObject([{ title: 'Start measuring' }, { title: 'Just heard it' }]);
-  for (const action of phone.shortcuts.toReversed()) {
+  expect(phone.shortcuts).toMatchObject([
+    { title: 'Start measuring' },
+    { title: 'Just heard it' },
+    { title: 'Bedside mode' },
+  ]);
+  for (const action of phone.shortcuts.slice(0, 2).toReversed()) {
     await act(async () => expoModules.ExpoQuickActions.emit('onQuickAction', action));
     await settle();
   }

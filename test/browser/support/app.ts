@@ -6,6 +6,8 @@ import { aBackup } from '../../support/builders';
 /** The preview, driven as a person would: by roles and visible words. */
 export class App {
   readonly t;
+  /** Set by a test that breaks something on purpose, so that the app may log it. */
+  expectsFailures = false;
 
   constructor(
     readonly page: Page,
@@ -23,6 +25,20 @@ export class App {
   /** Event rows start with their time. */
   rows = (role = 'button') => this.role(role, /^\d\d:\d\d · /);
   see = (text) => expect(this.text(text)).toBeVisible();
+
+  /** Two taps on one spot, whatever is there by the second. */
+  async doubleTap(target, gapMs = 150) {
+    await target.click({ trial: true });
+    const { x, y, width, height } = await target.boundingBox();
+    // The page's clock is held, so that a busy machine can't stretch the gap.
+    await this.holdClock();
+    for (const wait of [gapMs, 600]) {
+      await this.page.mouse.click(x + width / 2, y + height / 2);
+      await this.page.waitForTimeout(200);
+      await this.page.clock.runFor(wait);
+    }
+    await this.page.clock.resume();
+  }
 
   async tab(name) {
     await this.role('tab', this.t(`${name}.title`)).click();
@@ -149,8 +165,11 @@ export const test = base.extend<{ app: App }>({
       const url = request.url();
       if (![baseURL, 'blob:', 'data:'].some((own) => url.startsWith(own))) problems.push(url);
     });
-    await provide(new App(page, locale.startsWith('ko') ? 'ko' : 'en'));
-    expect(problems).toEqual([]);
+    const app = new App(page, locale.startsWith('ko') ? 'ko' : 'en');
+    await provide(app);
+    expect(
+      problems.filter((text) => !(app.expectsFailures && text.startsWith('Noise Log:'))),
+    ).toEqual([]);
   },
 });
 
