@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { RecordNotFound } from '@/components/common/RecordNotFound';
 import { Spinner } from '@/components/common/StatusMessage';
 import { WithRecords, type RecordsProps } from '@/components/common/WithRecords';
-import { EventForm } from '@/components/events/EventForm';
+import { EditEvent } from '@/components/events/EditEvent';
 import { useLastKnown } from '@/hooks/useLastKnown';
 
 function EventDetail({ records: { dispute, log } }: RecordsProps): ReactNode {
   const params = useLocalSearchParams<{ id: string }>();
   const event = useLastKnown(log.events.findLast(({ id }) => id === params.id));
-  if (event) return <EventForm dispute={dispute} event={event} />;
+  if (event) return <EditEvent dispute={dispute} event={event} />;
   return log.since === null ? <RecordNotFound /> : <Spinner />;
 }
 

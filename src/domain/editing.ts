@@ -1,37 +1,13 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Dispute } from './dispute';
-import {
-  detailsSchema,
-  maxDurationOf,
-  type EventDetails,
-  type NoiseEvent,
-  type Timing,
-} from './event';
-import {
-  atWallClock,
-  clockOf,
-  dateKeySchema,
-  dateOf,
-  instantOf,
-  shiftDate,
-  timestampNow,
-  withWallClock,
-  type DateKey,
-} from './localTime';
+import { detailsSchema, type EventDetails, type NoiseEvent, type Timing } from './event';
 import { newRecord, revised } from './record';
-import { readTypedNumber } from './text';
-
-const DAYS_BEFORE_START = 365;
-const SECONDS_IN = { hours: 3600, minutes: 60, seconds: 1 } as const;
-export const DURATION_UNITS = ['hours', 'minutes', 'seconds'] as const;
+import { timingOf, timingValuesSchema, toTimingValues } from './timingForm';
+import { brokenTimingRule, timingBoundsOf } from './timingRules';
 
 export type EventFields = Timing & EventDetails;
 
-const formValuesSchema = detailsSchema.extend({
-  date: dateKeySchema,
-  clock: z.string(),
-  duration: z.record(z.enum(DURATION_UNITS), z.string()),
-});
+const formValuesSchema = detailsSchema.extend({ timing: timingValuesSchema });
 export type EventFormValues = z.input<typeof formValuesSchema>;
 
 export function newEvent(
@@ -52,33 +28,21 @@ export function editedEvent(event: NoiseEvent, fields: EventFields): NoiseEvent 
   return revised(event, { ...fields, edited: true, original });
 }
 
-export const earliestDateOf = ({ startDate }: Dispute): DateKey =>
-  shiftDate(startDate, -DAYS_BEFORE_START);
-
-/** What the form starts with: the event, or a minute of noise just now. */
 export function toFormValues(event?: NoiseEvent): EventFormValues {
-  const { startedAt = timestampNow(), durationSec = 60 } = event ?? {};
   return {
     type: event?.type ?? null,
+    room: event?.room ?? null,
     memo: event?.memo ?? '',
     wokeMe: event?.wokeMe ?? false,
-    date: dateOf(startedAt),
-    clock: clockOf(startedAt),
-    duration: {
-      hours: String(Math.floor(durationSec / 3600)),
-      minutes: String(Math.floor(durationSec / 60) % 60),
-      seconds: String(durationSec % 60),
-    },
+    timing: toTimingValues(event),
   };
 }
 
-/** NaN unless each part is blank or a number from zero up. */
-function typedSeconds(duration: EventFormValues['duration']): number {
-  const parts = DURATION_UNITS.map((unit) => {
-    const amount = readTypedNumber(duration[unit].trim() || '0');
-    return amount < 0 ? NaN : amount * SECONDS_IN[unit];
-  });
-  return Math.round(parts.reduce((sum, part) => sum + part));
+/** A blank form that keeps the start and type of the event just added. */
+export function formValuesAfter(added: NoiseEvent): EventFormValues {
+  const blank = toFormValues();
+  const timing = { ...toTimingValues(added), duration: blank.timing.duration };
+  return { ...blank, type: added.type, timing };
 }
 
 /** The rules for a manual event, or for changes to the given one. */
@@ -86,24 +50,12 @@ export function eventFormSchema(
   dispute: Dispute,
   event?: NoiseEvent,
 ): z.ZodType<EventFields, EventFormValues> {
-  return formValuesSchema.transform(({ date, clock, duration, ...details }, context) => {
-    const refuse = (field: keyof EventFormValues, message: string): void =>
-      context.addIssue({ code: 'custom', path: [field], message });
-
-    const startedAt = event
-      ? withWallClock(event.startedAt, date, clock)
-      : atWallClock(date, clock);
-    // An unchanged start stays valid, even if the dispute's start date has moved since.
-    if (startedAt !== event?.startedAt) {
-      if (instantOf(startedAt) > Date.now()) refuse('date', 'future');
-      if (date < earliestDateOf(dispute)) refuse('date', 'tooEarly');
-    }
-
-    const durationSec = typedSeconds(duration);
-    if (Number.isNaN(durationSec)) refuse('duration', 'notNumber');
-    if (durationSec < 1 || durationSec > maxDurationOf(event?.source ?? 'manual')) {
-      refuse('duration', 'durationRange');
-    }
-    return { ...details, startedAt, durationSec };
+  return formValuesSchema.transform(({ timing: values, ...details }, context) => {
+    const timing = timingOf(values, event);
+    const message = Number.isNaN(timing.durationSec)
+      ? 'notNumber'
+      : brokenTimingRule(timing, timingBoundsOf(dispute), event);
+    if (message) context.addIssue({ code: 'custom', path: ['timing'], message });
+    return { ...details, ...timing };
   });
 }

@@ -1,82 +1,68 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { v4 as uuid } from 'uuid';
 import type { Dispute } from '@/domain/dispute';
-import {
-  earliestDateOf,
-  editedEvent,
-  eventFormSchema,
-  newEvent,
-  toFormValues,
-} from '@/domain/editing';
-import { maxDurationOf, type NoiseEvent } from '@/domain/event';
-import { useDeleteEvents, useSaveEvents } from '@/hooks/mutations/useEventWrites';
-import { useWording } from '@/hooks/useWording';
-import { goBack } from '@/lib/navigation';
-import { DeleteButton } from '../common/Confirm';
+import { eventFormSchema, type EventFields, type EventFormValues } from '@/domain/editing';
+import type { NoiseEvent } from '@/domain/event';
+import { timingBoundsOf } from '@/domain/timingRules';
 import { FormExit } from '../common/FormExit';
 import { Page } from '../common/Page';
+import type { ButtonProps } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { DetailsFields } from './DetailsFields';
-import { EventFacts } from './EventFacts';
 import { TimingFields } from './TimingFields';
+
+interface SubmitAction extends Omit<ButtonProps, 'onPress'> {
+  onSubmit: (fields: EventFields, isChanged: boolean) => void;
+}
 
 interface EventFormProps {
   dispute: Dispute;
-  /** Without one, the form adds a manual event. */
+  /** Without one, the form is for a new manual event. */
   event?: NoiseEvent;
+  defaultValues: EventFormValues;
+  actions: readonly SubmitAction[];
+  header: ReactNode;
+  footer?: ReactNode;
+  isDone: boolean;
+  onDone: () => void;
 }
 
-export function EventForm({ dispute, event }: EventFormProps): ReactNode {
-  const { t } = useWording();
-  const save = useSaveEvents();
-  const remove = useDeleteEvents();
-  // One identity for the life of the form, so that a retry can't add a second event.
-  const [newId] = useState(() => uuid());
+/** The page that adding and editing an event share. */
+export function EventForm(props: EventFormProps): ReactNode {
+  const { dispute, event, defaultValues, actions, header, footer, isDone, onDone } = props;
   const { control, handleSubmit, setValues, formState } = useForm({
     resolver: zodResolver(eventFormSchema(dispute, event)),
-    defaultValues: toFormValues(event),
+    defaultValues,
   });
-  const { isDirty } = formState;
+  const { isDirty, submitCount } = formState;
   const details = useWatch({ control });
-
-  const submit = handleSubmit((fields) => {
-    if (!event)
-      save.mutate([newEvent(newId, { ...fields, disputeId: dispute.id, source: 'manual' })]);
-    else if (isDirty) save.mutate([editedEvent(event, fields)]);
-    else goBack();
-  });
 
   return (
     <Page
-      submitCount={formState.submitCount}
-      actions={[{ title: t('action.save'), disabled: save.isPending, onPress: submit }]}
+      submitCount={submitCount}
+      actions={actions.map(({ onSubmit, ...button }) => ({
+        ...button,
+        onPress: handleSubmit((fields) => onSubmit(fields, isDirty)),
+      }))}
     >
-      {event && <EventFacts event={event} />}
+      {header}
       <Card>
         <TimingFields
           control={control}
-          earliest={earliestDateOf(dispute)}
-          maxSec={maxDurationOf(event?.source ?? 'manual')}
-          help={event && t('event.editNote')}
+          earliest={timingBoundsOf(dispute).earliestDate}
+          event={event}
         />
       </Card>
       <Card>
         <DetailsFields
+          withRoom
           value={details}
           onChange={(changes) => setValues(changes, { shouldDirty: true })}
         />
       </Card>
-      {event && (
-        <DeleteButton
-          title={t('event.delete')}
-          question={t('event.confirmDelete')}
-          write={remove}
-          target={[event]}
-        />
-      )}
-      <FormExit isDirty={isDirty} isDone={save.isSuccess || remove.isSuccess} onDone={goBack} />
+      {footer}
+      <FormExit isDirty={isDirty} isDone={isDone} onDone={onDone} />
     </Page>
   );
 }
