@@ -13,16 +13,16 @@ export interface EventLog {
 }
 
 /** The first index from `start` that passes a test which, once true, stays true. */
-export function firstIndex(
-  events: readonly NoiseEvent[],
-  passes: (event: NoiseEvent) => boolean,
+export function firstIndex<T>(
+  items: readonly T[],
+  passes: (item: T) => boolean,
   start: number = 0,
 ): number {
   let low = start;
-  let high = events.length;
+  let high = items.length;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (passes(events[middle])) high = middle;
+    if (passes(items[middle])) high = middle;
     else low = middle + 1;
   }
   return low;

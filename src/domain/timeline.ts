@@ -1,9 +1,8 @@
 import { emptyDay, type Day } from './days';
 import type { NoiseEvent, NoiseType } from './event';
-import { hourOf, type DateKey } from './localTime';
+import { hourOf } from './localTime';
 import { isNightHour } from './pattern';
 import type { Step } from './step';
-import { cleanText } from './text';
 
 export interface TimelineFilter {
   search: string;
@@ -17,27 +16,37 @@ export const NO_FILTER: TimelineFilter = { search: '', types: [], nightOnly: fal
 export const isFiltering = ({ search, types, nightOnly }: TimelineFilter): boolean =>
   search.trim() !== '' || types.length > 0 || nightOnly;
 
-export function filterEvents(
-  events: readonly NoiseEvent[],
+export interface Records {
+  events: readonly NoiseEvent[];
+  steps: readonly Step[];
+}
+
+/** A step has no type or time, so only a search can find it. `isFound` tests a text against that. */
+export function filterRecords(
+  records: Records,
   filter: TimelineFilter,
-): readonly NoiseEvent[] {
-  if (!isFiltering(filter)) return events;
+  isFound: (text: string) => boolean,
+): Records {
+  if (!isFiltering(filter)) return records;
   const { search, types, nightOnly } = filter;
-  const words = cleanText(search).toLowerCase().split(/\s+/).filter(Boolean);
-  const hasWords = (memo: string): boolean => words.every((word) => memo.includes(word));
-  return events.filter(
-    ({ type, startedAt, memo }) =>
-      (types.length === 0 || types.includes(type)) &&
-      (!nightOnly || isNightHour(hourOf(startedAt))) &&
-      (words.length === 0 || (memo !== null && hasWords(memo.toLowerCase()))),
-  );
+  const isSearching = search.trim() !== '';
+  const hasWords = (text: string | null): boolean => text !== null && isFound(text);
+  return {
+    events: records.events.filter(
+      ({ type, startedAt, memo }) =>
+        (types.length === 0 || types.includes(type)) &&
+        (!nightOnly || isNightHour(hourOf(startedAt))) &&
+        (!isSearching || hasWords(memo)),
+    ),
+    steps: types.length > 0 || nightOnly ? [] : records.steps.filter(({ note }) => hasWords(note)),
+  };
 }
 
 /** The records themselves, so that a long log costs no wrapper for each row. */
 export type LogRow = Day | NoiseEvent | Step;
 
-export const isDay = (row: LogRow): row is Day => 'events' in row;
-export const isEvent = (row: LogRow): row is NoiseEvent => 'startedAt' in row;
+export const isDay = (row: object): row is Day => 'events' in row;
+export const isEvent = (row: object): row is NoiseEvent => 'startedAt' in row;
 
 export interface LogRows {
   rows: LogRow[];
@@ -65,10 +74,4 @@ export function logRows(
     for (const event of inOrder(group.day.events)) result.rows.push(event);
   }
   return result;
-}
-
-/** In newest-first rows, the heading of that date, or else of the closest one before it. */
-export function rowOfDate({ rows, dayIndices }: LogRows, date: DateKey): number | undefined {
-  const isOnOrBefore = (row: LogRow): boolean => isDay(row) && row.date <= date;
-  return dayIndices.find((index) => isOnOrBefore(rows[index])) ?? dayIndices.at(-1);
 }

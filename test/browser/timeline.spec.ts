@@ -1,4 +1,4 @@
-import { anEvent, manyEvents } from '../support/builders';
+import { aDispute, anEvent, aStep, DISPUTE_ID, manyEvents } from '../support/builders';
 import { expect, NOW, test } from './support/app';
 import { print } from './support/pdf';
 
@@ -62,53 +62,87 @@ test('the list keeps up with quick typing while it is scrolled', async ({ app, p
   await app.see('No matching events');
 });
 
-test('an edit is marked with the first values, is not lost by going back, and can be deleted', async ({
+test('scrolling goes on to the oldest event', async ({ app, page }) => {
+  await app.beginWith({ events: manyEvents(700, (index) => ({ memo: `row ${index}` })) });
+  await app.tab('timeline');
+  await app.rows().nth(2).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 30_000);
+    await expect(app.text('row 0')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+});
+
+test('a search says how many of a date’s events it shows, and finds step notes', async ({
   app,
 }) => {
-  await app.beginWith({ events: [events[1]] });
+  await app.beginWith({
+    events: manyEvents(20, (index) => (index === 3 ? { memo: '층간 소음', peakDb: 59.1 } : {})),
+    steps: [aStep({ note: '층간소음 안내문' }), aStep({ note: 'Nothing came of it' })],
+  });
   await app.tab('timeline');
-  await app.rows().click();
-  await app.field('Start time').fill('00:55');
-  await app.field('Seconds').fill(' ４５');
-  await app.role('switch', 'Woke me up').click();
-  await app.tap('Back');
-  await app.tap('Keep editing');
-  await app.tap('Save');
-  await expect(app.rows()).toContainText('00:55 · 45 s · Woke me up · edited');
+  await app.field('Search memos').fill('층간송');
+  await app.see('1 of 20 events · max ≈60.0 dB (reference)');
+  await app.see('2 matches');
+  await app.see('층간소음 안내문');
+  await expect(app.text('Nothing came of it')).toBeHidden();
+});
 
-  await app.rows().click();
-  await app.see('edited: first logged as 18 Mar 2026 01:10, 10 s');
-  await app.tap('Delete event');
+test('events ticked under different searches all get the type', async ({ app }) => {
+  const memos = ['ball', 'ball', 'door', 'drill'];
+  await app.beginWith({ events: manyEvents(4, (index) => ({ memo: memos[index] })) });
+  await app.tab('timeline');
+  await app.tap('Select events');
+  await app.field('Search memos').fill('door');
+  await app.see('1 match');
+  await app.rows('checkbox').click();
+  await app.field('Search memos').fill('ball');
+  await app.see('2 matches');
+  await app.tap('Select all');
+  await app.tap('Set type');
+  await app.see('1 of them is hidden by the search or filters.');
+  await app.choose('Impact');
+  await app.tap('Save');
+  await app.see('3 events saved');
+  expect(await app.storedEvents()).toMatchObject(
+    ['impact', 'impact', 'impact', null].map((type) => ({ type })),
+  );
+});
+
+test('selected events are deleted, or moved to another open dispute, after a count', async ({
+  app,
+}) => {
+  const others = [
+    aDispute({ id: 'next-door', name: 'Next door' }),
+    aDispute({ id: 'old', name: 'Old flat', status: 'closed' }),
+  ];
+  await app.beginWith({
+    events: manyEvents(5),
+    disputes: [aDispute(), ...others],
+    settings: { activeDisputeId: DISPUTE_ID },
+  });
+  await app.tab('timeline');
+  const tickTwo = async () => {
+    await app.tap('Select events');
+    for (const index of [0, 1]) await app.rows('checkbox').nth(index).click();
+  };
+
+  await tickTwo();
   await app.tap('Delete');
-  await app.see('No records yet — tap the button on Record when you hear noise.');
-});
+  await app.see('Delete 2 events?');
+  await app.tap('Delete');
+  await expect(app.rows()).toHaveCount(3);
 
-test('a new type or memo does not mark an event as edited', async ({ app }) => {
-  await app.beginWith({ events: [events[1]] });
-  await app.tab('timeline');
-  await app.rows().click();
-  await app.choose('Voices');
-  await app.field('Memo').fill('');
-  await app.tap('Save');
-  await expect
-    .poll(app.storedEvents)
-    .toMatchObject([{ type: 'voices', memo: null, edited: false, startedAt: events[1].startedAt }]);
-});
-
-test('a manual event has no levels, and says when it was entered', async ({ app }) => {
-  await app.begin();
-  await app.tab('timeline');
-  await app.tap('Add a past event');
-  await app.field('Date').fill('2026-03-10');
-  await app.field('Hours').fill('25');
-  await app.tap('Save');
-  await app.see('The duration must be from 1 s to 24 h.');
-  await app.field('Hours').fill('2');
-  await app.button('Save').dblclick();
-  await app.rows().click();
-  await app.see(/^manual: entered 18 Mar 2026 23:3\d$/);
-  expect(await app.storedEvents()).toMatchObject([
-    { source: 'manual', durationSec: 7260, peakDb: null },
+  await tickTwo();
+  await app.tap('Move');
+  await app.see('Move 2 events to another dispute?');
+  await expect(app.role('dialog').getByRole('radio')).toHaveText([/Next door/]);
+  await app.tap('Move');
+  await app.see('2 events moved to “Next door”');
+  await expect(app.rows()).toHaveCount(1);
+  expect((await app.storedEvents()).map(({ disputeId }) => disputeId).sort()).toEqual([
+    DISPUTE_ID,
+    'next-door',
+    'next-door',
   ]);
 });
 

@@ -6,9 +6,18 @@ import { approx } from '@/i18n/wording';
 import { useTheme } from '@/theme/theme';
 import { space } from '@/theme/tokens';
 import { Text } from '../ui/Text';
+import { countText } from './countText';
 
-export const DayHeading = memo(function DayHeading({ day }: { day: Day }): ReactNode {
-  const { t, date } = useWording();
+interface DayHeadingProps {
+  day: Day;
+  /** How many of its events the list shows, if not all. */
+  shown?: number;
+}
+
+export const DayHeading = memo(function DayHeading(props: DayHeadingProps): ReactNode {
+  const { day, shown = day.events.length } = props;
+  const words = useWording();
+  const { t, date } = words;
   const { colors } = useTheme();
   const peak = maxPeakOf(day);
   const max = peak === null ? '' : ` · ${t('timeline.max', { level: approx(peak) })}`;
@@ -16,7 +25,7 @@ export const DayHeading = memo(function DayHeading({ day }: { day: Day }): React
     <View accessible role="heading" style={[styles.heading, { backgroundColor: colors.page }]}>
       <Text variant="strong">{date(day.date, 'weekday')}</Text>
       <Text variant="caption" color="secondary">
-        {t('terms.events', { count: day.events.length }) + max}
+        {countText(shown, day.events.length, words) + max}
       </Text>
     </View>
   );

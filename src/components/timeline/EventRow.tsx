@@ -3,76 +3,96 @@ import { StyleSheet } from 'react-native';
 import type { NoiseEvent } from '@/domain/event';
 import { clockOf } from '@/domain/localTime';
 import { useWording } from '@/hooks/useWording';
-import { space } from '@/theme/tokens';
+import { approx } from '@/i18n/wording';
+import { useTheme } from '@/theme/theme';
+import { size, space } from '@/theme/tokens';
 import { readingText } from '../events/readingText';
 import { NOISE_ICONS } from '../events/TypeChoice';
-import { useCardSurface } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { IconCircle } from '../ui/IconCircle';
-import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { cardSlices, type CardSlice } from './cardSlices';
 
 interface EventRowProps {
   event: NoiseEvent;
+  /** A whole card, unless the event is in an episode's. */
+  slice?: CardSlice;
   onPress: (event: NoiseEvent) => void;
   onLongPress?: (event: NoiseEvent) => void;
   /** Set when the row is a checkbox. */
   checked?: boolean;
+  isHighlighted?: boolean;
   hideMemo?: boolean;
 }
 
+/** One view with a few texts in it, since scrolling draws a row every other frame. */
 export const EventRow = memo(function EventRow(props: EventRowProps): ReactNode {
-  const { event, onPress, onLongPress, checked, hideMemo } = props;
+  const { event, slice = 'whole', onPress, onLongPress, checked, isHighlighted, hideMemo } = props;
   const words = useWording();
-  const { t } = words;
-  const { type, memo } = event;
+  const { terms } = words;
+  const { colors } = useTheme();
+  const { type, room } = event;
+  const isAlone = slice === 'whole';
+  const clock = clockOf(event.startedAt);
+  // An episode's heading names its rooms, and heads the column of levels.
   const facts = [
-    words.duration(event.durationSec),
+    words.length(event),
     type && words.type(type),
-    event.wokeMe && t('terms.wokeMe'),
-    event.edited && t('terms.mark.edited'),
-  ].filter(Boolean);
+    isAlone && room && words.room(room),
+    event.wokeMe && terms.wokeMe,
+    event.edited && terms.mark.edited,
+  ].reduce((text: string, fact) => (fact ? `${text} · ${fact}` : text), '');
+  const reading = readingText(event, words);
+  const memo = hideMemo ? null : event.memo;
+  const typeIcon = type ? NOISE_ICONS[type] : 'volume-medium';
 
   return (
     <Touchable
       role={checked === undefined ? 'button' : 'checkbox'}
       aria-checked={checked}
+      aria-label={[clock + facts, reading, memo].filter(Boolean).join(', ')}
       onPress={() => onPress(event)}
       onLongPress={onLongPress && (() => onLongPress(event))}
-      style={[useCardSurface(), styles.row]}
+      style={[
+        cardSlices[slice],
+        {
+          backgroundColor: isHighlighted ? colors.accentTint : colors.card,
+          borderColor: colors.divider,
+        },
+      ]}
     >
-      {checked === undefined ? (
-        <IconCircle
-          icon={type ? NOISE_ICONS[type] : 'volume-medium'}
-          tone={type ? 'accent' : undefined}
-        />
+      <Icon
+        name={checked === undefined ? typeIcon : checked ? 'checkbox' : 'square-outline'}
+        color={(checked ?? type) ? 'accent' : 'tertiary'}
+        size={size.smallIcon}
+      />
+      <Text variant="caption" color="secondary" style={styles.facts}>
+        <Text variant="label" tabular>
+          {clock}
+        </Text>
+        {facts}
+      </Text>
+      {isAlone || event.source !== 'measured' ? (
+        <Text variant="caption" color="secondary" style={styles.line}>
+          {reading}
+        </Text>
       ) : (
-        <Icon
-          name={checked ? 'checkbox' : 'square-outline'}
-          color={checked ? 'accent' : 'tertiary'}
-        />
+        <Text variant="caption" color="secondary" tabular style={styles.levels}>
+          {`${approx(event.peakDb)} / ${approx(event.avgDb)}`}
+        </Text>
       )}
-      <Column fill>
-        <Text variant="note" color="secondary">
-          <Text variant="strong" tabular>
-            {clockOf(event.startedAt)}
-          </Text>
-          {` · ${facts.join(' · ')}`}
+      {memo !== null && (
+        <Text variant="caption" numberOfLines={1} style={styles.line}>
+          {memo}
         </Text>
-        <Text variant="caption" color="tertiary">
-          {readingText(event, words)}
-        </Text>
-        {memo !== null && !hideMemo && (
-          <Text variant="note" numberOfLines={1}>
-            {memo}
-          </Text>
-        )}
-      </Column>
+      )}
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: space.lg, marginVertical: space.xs, padding: space.md },
+  // Under large text the levels drop to a line of their own.
+  facts: { flexGrow: 1, flexBasis: '45%' },
+  levels: { marginLeft: 'auto' },
+  line: { width: '100%', paddingLeft: size.smallIcon + space.sm },
 });

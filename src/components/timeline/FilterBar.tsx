@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { NOISE_TYPES } from '@/domain/event';
 import type { TimelineFilter } from '@/domain/timeline';
@@ -13,14 +13,41 @@ import { TextField } from '../ui/TextField';
 
 interface FilterBarProps {
   filter: TimelineFilter;
-  onChange: (filter: TimelineFilter) => void;
+  onChange: (changes: Partial<TimelineFilter>) => void;
   onJump: () => void;
   onSelect: () => void;
 }
 
-export function FilterBar({ filter, onChange, onJump, onSelect }: FilterBarProps): ReactNode {
+type FilterChipsProps = Omit<TimelineFilter, 'search'> & Pick<FilterBarProps, 'onChange'>;
+
+/** Apart from the search, so that a keystroke does not draw them again. */
+const FilterChips = memo(function FilterChips({ types, nightOnly, onChange }: FilterChipsProps) {
   const words = useWording();
   const { t } = words;
+  return (
+    <ChipStrip role="group" aria-label={t('timeline.filters')}>
+      <Chip
+        role="checkbox"
+        icon="moon"
+        label={t('timeline.night')}
+        selected={nightOnly}
+        onPress={() => onChange({ nightOnly: !nightOnly })}
+      />
+      {[null, ...NOISE_TYPES].map((type) => (
+        <Chip
+          key={type}
+          role="checkbox"
+          label={type ? words.type(type) : t('timeline.untyped')}
+          selected={types.includes(type)}
+          onPress={() => onChange({ types: [...toggled(types, type)] })}
+        />
+      ))}
+    </ChipStrip>
+  );
+});
+
+export function FilterBar({ filter, onChange, onJump, onSelect }: FilterBarProps): ReactNode {
+  const { t } = useWording();
   const { colors } = useTheme();
   return (
     <Column
@@ -35,29 +62,12 @@ export function FilterBar({ filter, onChange, onJump, onSelect }: FilterBarProps
           autoCorrect={false}
           clearButtonMode="always"
           value={filter.search}
-          onChangeText={(search) => onChange({ ...filter, search })}
+          onChangeText={(search) => onChange({ search })}
         />
         <IconButton icon="calendar-outline" label={t('timeline.jump')} onPress={onJump} />
         <IconButton icon="checkbox-outline" label={t('timeline.select')} onPress={onSelect} />
       </Row>
-      <ChipStrip role="group" aria-label={t('timeline.filters')}>
-        <Chip
-          role="checkbox"
-          icon="moon"
-          label={t('timeline.night')}
-          selected={filter.nightOnly}
-          onPress={() => onChange({ ...filter, nightOnly: !filter.nightOnly })}
-        />
-        {[null, ...NOISE_TYPES].map((type) => (
-          <Chip
-            key={type}
-            role="checkbox"
-            label={type ? words.type(type) : t('timeline.untyped')}
-            selected={filter.types.includes(type)}
-            onPress={() => onChange({ ...filter, types: [...toggled(filter.types, type)] })}
-          />
-        ))}
-      </ChipStrip>
+      <FilterChips types={filter.types} nightOnly={filter.nightOnly} onChange={onChange} />
     </Column>
   );
 }

@@ -17,13 +17,17 @@ export function JumpSheet({ isReady, onJump, onClose }: JumpSheetProps): ReactNo
   const { t } = useWording();
   const today = useToday();
   const [date, setDate] = useState(today);
+  const jump = (): void => {
+    onJump(date);
+    onClose();
+  };
   return (
     <Sheet
       title={t('timeline.jump')}
       onDismiss={onClose}
       actions={[
         { title: t('action.cancel'), variant: 'secondary', onPress: onClose },
-        { title: t('timeline.go'), disabled: !isReady, onPress: () => onJump(date) },
+        { title: t('timeline.go'), disabled: !isReady, onPress: jump },
       ]}
     >
       <Field help={t('timeline.jumpHelp')}>

@@ -1,74 +1,93 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { NoiseEvent, NoiseType } from '@/domain/event';
-import { revised } from '@/domain/record';
-import { useSaveEvents } from '@/hooks/mutations/useEventWrites';
+import type { NoiseEvent } from '@/domain/event';
+import { useToast } from '@/hooks/useToast';
 import { useWording } from '@/hooks/useWording';
 import { useTheme } from '@/theme/theme';
 import { space } from '@/theme/tokens';
-import { ErrorBanner } from '../common/ErrorBanner';
-import { TypeChoice } from '../events/TypeChoice';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
-import { Row } from '../ui/Layout';
-import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { Column, Row } from '../ui/Layout';
+import { LiveText } from '../ui/LiveText';
+import { DeleteEventsDialog } from './DeleteEventsDialog';
+import { MoveSheet } from './MoveSheet';
+import { SetTypeSheet } from './SetTypeSheet';
+
+const ACTIONS = [
+  { title: 'action.delete', variant: 'danger', Confirmation: DeleteEventsDialog },
+  { title: 'timeline.move', variant: 'secondary', Confirmation: MoveSheet },
+  { title: 'timeline.setType', variant: 'primary', Confirmation: SetTypeSheet },
+] as const;
 
 interface SelectionBarProps {
   selected: readonly NoiseEvent[];
+  /** The events that pass the filter. */
+  matches: readonly NoiseEvent[];
+  /** False while older dates are still being read, which "Select all" would miss. */
+  isWhole: boolean;
   onSelectAll: () => void;
   onDone: () => void;
 }
 
-/** Gives the selected events one type. */
-export function SelectionBar({ selected, onSelectAll, onDone }: SelectionBarProps): ReactNode {
+export function SelectionBar(props: SelectionBarProps): ReactNode {
+  const { selected, matches, isWhole, onSelectAll, onDone } = props;
   const { t } = useWording();
   const { colors } = useTheme();
-  const save = useSaveEvents();
-  const [isChoosing, setChoosing] = useState(false);
-  const [type, setType] = useState<NoiseType | null>(null);
-  const count = selected.length;
-  const replaced = selected.filter((event) => event.type !== null && event.type !== type).length;
-  const close = (): void => setChoosing(false);
-  const apply = (): void =>
-    save.mutate(
-      selected.map((event) => revised(event, { type })),
-      { onSuccess: onDone },
-    );
+  const toast = useToast();
+  const [chosen, setChosen] = useState<(typeof ACTIONS)[number]>();
+
+  const hiddenNote = (): string | undefined => {
+    const inView = new Set(matches);
+    const count = selected.filter((event) => !inView.has(event)).length;
+    return count > 0 ? t('timeline.hidden', { count }) : undefined;
+  };
+  const finish = (message: string): void => {
+    toast.success(message);
+    onDone();
+  };
 
   return (
-    <Row wrap gap="xs" style={[styles.bar, { backgroundColor: colors.accentTint }]}>
-      <IconButton icon="close" label={t('timeline.stopSelecting')} onPress={onDone} />
-      <Text variant="label" aria-live="polite" style={styles.count}>
-        {t('timeline.selected', { count })}
-      </Text>
-      <Button compact variant="ghost" title={t('timeline.selectAll')} onPress={onSelectAll} />
-      <Button
-        compact
-        title={t('timeline.setType')}
-        disabled={count === 0}
-        onPress={() => setChoosing(true)}
-      />
-      {isChoosing && (
-        <Sheet
-          title={t('timeline.typeFor', { count })}
-          onDismiss={close}
-          actions={[
-            { title: t('action.cancel'), variant: 'secondary', onPress: close },
-            { title: t('action.save'), disabled: !type || save.isPending, onPress: apply },
-          ]}
-        >
-          <TypeChoice value={type} onChange={setType} />
-          {replaced > 0 && <Banner text={t('timeline.replacesType', { count: replaced })} />}
-          <ErrorBanner error={save.error} />
-        </Sheet>
+    <Column style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.divider }]}>
+      <Row wrap gap="xs">
+        <IconButton icon="close" label={t('timeline.stopSelecting')} onPress={onDone} />
+        <LiveText variant="label" style={styles.grow}>
+          {t('timeline.selected', { count: selected.length })}
+        </LiveText>
+        <Button
+          compact
+          variant="ghost"
+          title={t('timeline.selectAll')}
+          disabled={!isWhole}
+          onPress={onSelectAll}
+        />
+      </Row>
+      <Row wrap style={styles.actions}>
+        {ACTIONS.map((action) => (
+          <Column key={action.title} style={styles.grow}>
+            <Button
+              compact
+              variant={action.variant}
+              title={t(action.title)}
+              disabled={selected.length === 0}
+              onPress={() => setChosen(action)}
+            />
+          </Column>
+        ))}
+      </Row>
+      {chosen && (
+        <chosen.Confirmation
+          events={selected}
+          hiddenNote={hiddenNote()}
+          onDone={finish}
+          onCancel={() => setChosen(undefined)}
+        />
       )}
-    </Row>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { justifyContent: 'flex-end', padding: space.xs, paddingRight: space.md },
-  count: { flexGrow: 1 },
+  bar: { paddingHorizontal: space.sm, paddingBottom: space.sm, borderTopWidth: 1 },
+  actions: { paddingHorizontal: space.sm },
+  grow: { flexGrow: 1 },
 });

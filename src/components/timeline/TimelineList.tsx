@@ -1,112 +1,122 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { NoiseEvent } from '@/domain/event';
-import type { EventLog } from '@/domain/log';
+import { eventsIn, type EventLog } from '@/domain/log';
 import type { Step } from '@/domain/step';
-import { isDay, isEvent, type LogRow, type LogRows } from '@/domain/timeline';
-import { useWording } from '@/hooks/useWording';
-import { showRecord } from '@/lib/navigation';
+import { isDay, isEvent } from '@/domain/timeline';
+import {
+  isCard,
+  rowOfDate,
+  type EpisodeCard,
+  type TimelineRow,
+  type TimelineRows,
+} from '@/domain/timelineRows';
+import type { ScrollTarget } from '@/hooks/timeline/useTimelineView';
 import { size, space } from '@/theme/tokens';
-import { UnreadableBanner } from '../common/ReadFailure';
-import { StatusMessage, Spinner } from '../common/StatusMessage';
+import { Spinner } from '../common/StatusMessage';
 import { StepRow } from '../steps/StepRow';
-import { Button } from '../ui/Button';
-import { Row } from '../ui/Layout';
-import { Text } from '../ui/Text';
 import { DayHeading } from './DayHeading';
+import { EpisodeHeading } from './EpisodeHeading';
 import { EventRow } from './EventRow';
 import { LogList, type LogListRef } from './LogList';
+
+/** A saved row stops this far down the screen, clear of the date's heading and the toast. */
+const SAVED_ROW_POSITION = 0.4;
 
 const openEvent = ({ id }: NoiseEvent): void =>
   router.navigate({ pathname: '/events/[id]', params: { id } });
 
-interface TimelineListProps {
-  ref: Ref<LogListRef>;
-  rows: LogRows;
-  log: EventLog;
-  /** Set while a filter is on. */
-  matches?: number;
-  /** Set while the person is selecting. */
-  selection?: ReadonlySet<string>;
-  onToggle: (event: NoiseEvent) => void;
-  onOpenStep: (step: Step) => void;
-  onClearFilter: () => void;
+function scrollTo(list: LogListRef<TimelineRow>, rows: TimelineRow[], target: ScrollTarget): void {
+  const { eventId, date } = target;
+  if (eventId) {
+    const index = rows.findIndex((row) => isEvent(row) && row.id === eventId);
+    void list.scrollToIndex({ index, viewPosition: SAVED_ROW_POSITION, animated: false });
+  } else if (date) void list.scrollToIndex({ index: rowOfDate(rows, date), animated: false });
+  else list.scrollToOffset({ offset: 0, animated: false });
 }
 
-export const TimelineList = memo(function TimelineList({
-  ref,
-  rows,
-  log,
-  matches,
-  selection,
-  onToggle,
-  onOpenStep,
-  onClearFilter,
-}: TimelineListProps): ReactNode {
-  const { t } = useWording();
-  const isWhole = log.since === null;
-  const clear = { title: t('timeline.clear'), onPress: onClearFilter };
+function tickOf({ shown }: EpisodeCard, selection: ReadonlySet<string>): boolean | 'mixed' {
+  const ticked = shown.filter(({ id }) => selection.has(id)).length;
+  return ticked === shown.length || (ticked > 0 && 'mixed');
+}
 
-  const renderRow = ({ item }: { item: LogRow }): ReactElement => {
-    if (isDay(item)) return <DayHeading day={item} />;
-    if (!isEvent(item)) return <StepRow step={item} onPress={onOpenStep} style={styles.inset} />;
+interface TimelineListProps {
+  rows: TimelineRows;
+  log: EventLog;
+  /** The list scrolls once for each new one. */
+  target?: ScrollTarget;
+  highlightedId?: string;
+  /** Set while the person is selecting. */
+  selection?: ReadonlySet<string>;
+  empty: ReactElement;
+  onToggle: (events: readonly NoiseEvent[]) => void;
+  onOpenEpisode: (card: EpisodeCard) => void;
+  onOpenStep: (step: Step) => void;
+  onNearEnd: () => void;
+}
+
+export const TimelineList = memo(function TimelineList(props: TimelineListProps): ReactNode {
+  const { rows, log, target, highlightedId, selection, empty, onToggle } = props;
+  const isWhole = log.since === null;
+  const list = useRef<LogListRef<TimelineRow>>(null);
+  const reached = useRef<ScrollTarget>(undefined);
+  const toggleEvent = useCallback((event: NoiseEvent) => onToggle([event]), [onToggle]);
+  const toggleCard = useCallback(({ shown }: EpisodeCard) => onToggle(shown), [onToggle]);
+
+  const goToTarget = (): void => {
+    if (!list.current || !target || target === reached.current) return;
+    reached.current = target;
+    scrollTo(list.current, rows.rows, target);
+  };
+
+  const renderRow = ({ item }: { item: TimelineRow }): ReactElement => {
+    if (isDay(item)) {
+      const { date, events: shown } = item;
+      const events = eventsIn(log.events, { from: date, to: date });
+      return <DayHeading day={{ date, events }} shown={shown.length} />;
+    }
+    if (isCard(item)) {
+      return (
+        <EpisodeHeading
+          card={item}
+          checked={selection && tickOf(item, selection)}
+          onPress={selection ? toggleCard : props.onOpenEpisode}
+        />
+      );
+    }
+    if (!isEvent(item))
+      return <StepRow step={item} onPress={props.onOpenStep} style={styles.step} />;
+    const card = rows.cards.get(item);
     return (
       <EventRow
         event={item}
+        slice={card ? (card.shown.at(-1) === item ? 'last' : 'middle') : 'whole'}
         checked={selection?.has(item.id)}
-        onPress={selection ? onToggle : openEvent}
-        onLongPress={onToggle}
+        isHighlighted={item.id === highlightedId}
+        onPress={selection ? toggleEvent : openEvent}
+        onLongPress={toggleEvent}
       />
     );
   };
-  const empty =
-    matches === undefined ? (
-      <StatusMessage
-        icon="moon-outline"
-        title={t('timeline.emptyTitle')}
-        help={t('timeline.empty')}
-        action={{ title: t('timeline.toRecord'), onPress: showRecord }}
-      />
-    ) : (
-      <StatusMessage
-        icon="search-outline"
-        title={t('timeline.noMatch')}
-        help={t('timeline.noMatchHelp')}
-        action={clear}
-      />
-    );
 
   return (
-    <>
-      {log.unreadable > 0 && (
-        <View style={styles.inset}>
-          <UnreadableBanner count={log.unreadable} />
-        </View>
-      )}
-      {matches !== undefined && matches > 0 && (
-        <Row style={styles.matches}>
-          <Text variant="label" color="secondary" aria-live="polite" fill>
-            {isWhole ? t('timeline.matches', { count: matches }) : t('state.loading')}
-          </Text>
-          <Button compact variant="ghost" {...clear} />
-        </Row>
-      )}
-      <LogList
-        ref={ref}
-        data={rows.rows}
-        stickyHeaderIndices={rows.dayIndices}
-        renderItem={renderRow}
-        ListEmptyComponent={isWhole && log.unreadable === 0 ? empty : null}
-        ListFooterComponent={isWhole ? null : Spinner}
-        contentContainerStyle={styles.content}
-      />
-    </>
+    <LogList
+      ref={list}
+      data={rows.rows}
+      stickyHeaderIndices={rows.dayIndices}
+      renderItem={renderRow}
+      onRows={goToTarget}
+      onEndReached={props.onNearEnd}
+      onEndReachedThreshold={3}
+      ListEmptyComponent={isWhole && log.unreadable === 0 ? empty : null}
+      ListFooterComponent={isWhole ? null : Spinner}
+      contentContainerStyle={styles.content}
+    />
   );
 });
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: size.addButton + space.xxl },
-  inset: { marginHorizontal: space.lg, marginVertical: space.xs },
-  matches: { paddingLeft: space.lg, paddingRight: space.sm },
+  step: { marginHorizontal: space.lg, marginVertical: space.xs },
 });
