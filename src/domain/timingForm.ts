@@ -16,7 +16,7 @@ import {
 } from './localTime';
 import { readTypedNumber } from './text';
 
-const SECONDS_IN = { hours: 3600, minutes: 60, seconds: 1 } as const;
+export const SECONDS_IN = { hours: 3600, minutes: 60, seconds: 1 } as const;
 export const DURATION_UNITS = ['hours', 'minutes', 'seconds'] as const;
 type DurationUnit = (typeof DURATION_UNITS)[number];
 
