@@ -4,7 +4,6 @@ import {
   useRef,
   type ComponentPropsWithRef,
   type ReactNode,
-  type RefObject,
   useImperativeHandle,
 } from 'react';
 import type { ScrollView, View } from 'react-native';
@@ -30,10 +29,11 @@ export const FormScrollingContext = createContext<FormScrolling | null>(null);
 export function FormScrollView({
   ref,
   submitCount,
+  onScroll,
   ...props
 }: ComponentPropsWithRef<typeof ScrollView> & Pick<FormScrolling, 'submitCount'>): ReactNode {
   const view = useRef<KeyboardAwareScrollViewRef>(null);
-  const content = useRef<View>(null);
+  const offset = useRef(0);
   const keyboardHeight = useKeyboardState(({ height }) => height);
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => view.current, []);
 
@@ -43,10 +43,9 @@ export function FormScrollView({
       scrollToField: (field) =>
         field.measureInWindow((_x, fieldTop, _width, fieldHeight) =>
           view.current?.getNativeScrollRef()?.measureInWindow((_left, top, _across, height) => {
-            if (fieldTop >= top && fieldTop + fieldHeight <= top + height) return;
-            content.current?.measureInWindow((_start, contentTop) =>
-              view.current?.scrollTo({ y: fieldTop - contentTop - space.xs, animated: false }),
-            );
+            const below = fieldTop + fieldHeight + space.xl - (top + height);
+            const distance = Math.max(below, Math.min(0, fieldTop - space.xl - top));
+            view.current?.scrollTo({ y: offset.current + distance, animated: false });
           }),
         ),
     }),
@@ -58,7 +57,10 @@ export function FormScrollView({
       <KeyboardAwareScrollView
         {...props}
         ref={view}
-        innerViewRef={content as RefObject<View>}
+        onScroll={(event) => {
+          offset.current = event.nativeEvent.contentOffset.y;
+          onScroll?.(event);
+        }}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         bottomOffset={BELOW_CARET}

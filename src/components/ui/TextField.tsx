@@ -5,7 +5,10 @@ import { size, space, typeScale } from '@/theme/tokens';
 import { Field, useFieldFrame, type FieldProps } from './Field';
 
 // No maxLength: it cuts Hangul in the middle of a syllable.
-export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'style'>, FieldProps {}
+export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'style'>, FieldProps {
+  /** For many lines at once. */
+  tall?: boolean;
+}
 
 export function TextField({
   label,
@@ -13,6 +16,7 @@ export function TextField({
   error,
   counter,
   fill,
+  tall,
   ...input
 }: TextFieldProps): ReactNode {
   const { colors, scheme } = useTheme();
@@ -24,7 +28,13 @@ export function TextField({
         placeholderTextColor={colors.tertiary}
         keyboardAppearance={scheme}
         {...input}
-        style={[frame, styles.input, input.multiline && styles.multiline, { color: colors.text }]}
+        style={[
+          frame,
+          styles.input,
+          input.multiline && styles.multiline,
+          tall && styles.tall,
+          { color: colors.text },
+        ]}
       />
     </Field>
   );
@@ -42,4 +52,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     textAlignVertical: 'top',
   },
+  tall: { minHeight: size.field * 5, maxHeight: size.field * 5 },
 });
