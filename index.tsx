@@ -3,10 +3,14 @@ import 'react-native-get-random-values';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import * as phone from '@/device/phone';
+import { spareStore } from '@/device/phone/spareStore';
 import { Root } from '@/Root';
 import type { Services } from '@/services/services';
 import { createKeyValueRepository } from '@/storage/keyValue/keyValueRepository';
+import { scheduleMaintenance } from '@/storage/keyValue/maintenance';
 
-const services: Services = { ...phone, repository: createKeyValueRepository(AsyncStorage) };
+const repository = createKeyValueRepository(AsyncStorage, spareStore);
+scheduleMaintenance(repository);
+const services: Services = { ...phone, repository };
 
 registerRootComponent(() => <Root services={services} />);

@@ -4,6 +4,8 @@ export type ErrorCode =
   | 'storeNewer'
   | 'storeWrite'
   | 'storeFull'
+  | 'wipeUnfinished'
+  | 'wipeFailed'
   | 'disputeGone'
   | 'tooManySteps'
   | 'printFailed'

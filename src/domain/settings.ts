@@ -11,6 +11,8 @@ export type Language = (typeof LANGUAGES)[number];
 export const LANGUAGE_CHOICES = ['system', ...LANGUAGES] as const;
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
+const TEXT_SETTINGS = ['reporterLabel', 'diaryName', 'diaryContact', 'diaryAddress'] as const;
+
 export const settingsSchema = z.object({
   disclaimerAcceptedAt: timestampSchema.nullable().default(null),
   activeDisputeId: idSchema.nullable().default(null),
@@ -25,8 +27,21 @@ export const settingsSchema = z.object({
   reportLanguage: z.enum(LANGUAGES).nullable().default(null),
   appearance: z.enum(APPEARANCES).default('system'),
   microphoneOffered: z.boolean().default(false),
+  /** Written by version 1. A backup's receipt has taken its place. */
   lastBackupAt: timestampSchema.nullable().default(null),
+  /** The text that the person has cleared, which a restore must not fill in again. */
+  cleared: z.array(z.enum(TEXT_SETTINGS)).default([]),
+  /** When each backup was made whose restore has begun and not ended. */
+  unfinishedRestores: z.array(timestampSchema).default([]),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+
+export function changedSettings(current: Settings, changes: Partial<Settings>): Settings {
+  const next = settingsSchema.parse({ ...current, ...changes });
+  const cleared = TEXT_SETTINGS.filter(
+    (key) => next[key] === null && (current[key] !== null || current.cleared.includes(key)),
+  );
+  return { ...next, cleared };
+}

@@ -25,9 +25,12 @@ const UPGRADES: readonly ((value: Fields) => Fields)[] = [
 /** Of the store and of the backup file. */
 export const FORMAT_VERSION = UPGRADES.length + 1;
 
+export const isVersionOne = (parsed: unknown): boolean =>
+  Array.isArray(parsed) || (isFields(parsed) && parsed.version === 1);
+
 /**
- * Brings a parsed value to the current version, in memory. The store is rewritten only where a
- * change is saved, so an upgrade costs nothing at launch and can't be cut off.
+ * Brings a parsed value to the current version, in memory. Each stored value carries its own
+ * version, so an upgrade costs nothing at launch, and can be cut off between any two.
  */
 export function migrate(parsed: unknown): unknown {
   // A version 1 page is a bare list.

@@ -1,3 +1,4 @@
+import type { BackupReceipt, ReceiptKind } from '@/domain/backupReceipt';
 import type { Checkpoint } from '@/domain/checkpoint';
 import type { Dispute } from '@/domain/dispute';
 import type { NoiseEvent } from '@/domain/event';
@@ -12,6 +13,17 @@ export interface DisputeList {
   disputes: readonly Dispute[];
   /** Stored disputes that could not be read. They are left as they are. */
   unreadable: number;
+  /** Disputes rebuilt after damage, which may lack records. Saving one takes it off this list. */
+  salvagedIds?: readonly string[];
+}
+
+/** What was deleted on this phone. A record that went with its dispute is not listed itself. */
+export interface Deleted {
+  disputeIds: ReadonlySet<string>;
+  /** Events and steps. An event that was moved is listed too, by the dispute that it left. */
+  recordIds: ReadonlySet<string>;
+  /** Some of the list could not be read. */
+  isPartial?: boolean;
 }
 
 /** Whole dates, newest first, until both bounds are met or the log ends. */
@@ -31,19 +43,22 @@ export interface Repository {
   resetSettings(): Promise<void>;
 
   listDisputes(): Promise<DisputeList>;
+  /** If its key can't be read, this rebuilds it from its pages. */
   saveDispute(dispute: Dispute): Promise<void>;
   /** Removes its events and steps in the same write. */
   deleteDispute(disputeId: string): Promise<void>;
 
   listEvents(disputeId: string, window?: RecentWindow): Promise<EventLog>;
-  /** Reads no page. */
+  /** Some hundreds of the events that were written last, in no order, however long the log. */
+  listLastWritten(disputeId: string): Promise<readonly NoiseEvent[]>;
+  /** Reads no page of a sound log. */
   countEvents(disputeId: string): Promise<number>;
   saveEvent(event: NoiseEvent): Promise<void>;
   /** All or none. */
   saveEvents(disputeId: string, events: readonly NoiseEvent[], job?: Job): Promise<void>;
   /** All or none. */
   deleteEvents(disputeId: string, events: readonly NoiseEvent[]): Promise<void>;
-  /** Takes events out of a dispute, and saves them in the one that they now name. */
+  /** Takes events out of a dispute, and saves them in the one that they now name. All or none. */
   moveEvents(fromDisputeId: string, moved: readonly NoiseEvent[]): Promise<void>;
 
   /** Oldest first. */
@@ -51,9 +66,17 @@ export interface Repository {
   saveSteps(disputeId: string, steps: readonly Step[]): Promise<void>;
   deleteStep(step: Step): Promise<void>;
 
+  listDeleted(): Promise<Deleted>;
+
+  loadReceipt(kind: ReceiptKind): Promise<BackupReceipt | null>;
+  /** Null removes it. */
+  saveReceipt(kind: ReceiptKind, receipt: BackupReceipt | null): Promise<void>;
+
+  /** Without the events and drafts of anything that has been deleted. */
   loadCheckpoint(): Promise<Checkpoint | null>;
   /** Null removes it. */
   saveCheckpoint(checkpoint: Checkpoint | null): Promise<void>;
 
+  /** If it is cut off, the store finishes it before it opens again. */
   deleteAll(): Promise<void>;
 }

@@ -1,6 +1,6 @@
 import { AppError } from '@/domain/appError';
 import { compareEvents } from '@/domain/event';
-import { DEFAULT_SETTINGS, settingsSchema } from '@/domain/settings';
+import { changedSettings, DEFAULT_SETTINGS } from '@/domain/settings';
 import { compareSteps } from '@/domain/step';
 import type { Repository } from '@/storage/repository';
 
@@ -10,6 +10,10 @@ export function memoryRepository({ disputes = [], events = [], steps = [], setti
   const maps = { disputes: byId(disputes), events: byId(events), steps: byId(steps) };
   let current = { ...DEFAULT_SETTINGS, ...settings };
   let checkpoint = null;
+  const receipts = new Map();
+  const deleted = { disputeIds: new Set<string>(), recordIds: new Set<string>() };
+  const drop = (map, records) =>
+    records.forEach(({ id }) => map.delete(id) && deleted.recordIds.add(id));
   const within = (map, id) => [...map.values()].filter(({ disputeId }) => disputeId === id);
   const put = (map, records) => records.forEach((record) => map.set(record.id, record));
   const write =
@@ -22,12 +26,16 @@ export function memoryRepository({ disputes = [], events = [], steps = [], setti
   const repository: Repository & { failsOnSave: boolean } = {
     failsOnSave: false,
     loadSettings: async () => current,
-    saveSettings: write((changes) => (current = settingsSchema.parse({ ...current, ...changes }))),
+    saveSettings: write((changes) => (current = changedSettings(current, changes))),
     resetSettings: write(() => void (current = DEFAULT_SETTINGS)),
     listDisputes: async () => ({ disputes: [...maps.disputes.values()], unreadable: 0 }),
-    saveDispute: write((dispute) => put(maps.disputes, [dispute])),
+    saveDispute: write((dispute) => {
+      put(maps.disputes, [dispute]);
+      deleted.disputeIds.delete(dispute.id);
+    }),
     deleteDispute: write((id) => {
       maps.disputes.delete(id);
+      deleted.disputeIds.add(id);
       for (const map of [maps.events, maps.steps])
         within(map, id).forEach((record) => map.delete(record.id));
     }),
@@ -39,15 +47,19 @@ export function memoryRepository({ disputes = [], events = [], steps = [], setti
     saveEvent: write((event) => put(maps.events, [event])),
     saveEvents: write((_id, saved) => put(maps.events, saved)),
     countEvents: async (id) => within(maps.events, id).length,
-    deleteEvents: write((_id, deleted) => deleted.forEach(({ id }) => maps.events.delete(id))),
+    deleteEvents: write((_id, gone) => drop(maps.events, gone)),
+    listLastWritten: async (id) => within(maps.events, id),
+    listDeleted: async () => deleted,
+    loadReceipt: async (kind) => receipts.get(kind) ?? null,
+    saveReceipt: write((kind, receipt) => void receipts.set(kind, receipt)),
     moveEvents: write((_id, moved) => put(maps.events, moved)),
     loadCheckpoint: async () => checkpoint,
     saveCheckpoint: write((saved) => void (checkpoint = saved)),
     listSteps: async (id) => within(maps.steps, id).sort(compareSteps),
     saveSteps: write((_id, saved) => put(maps.steps, saved)),
-    deleteStep: write(({ id }) => void maps.steps.delete(id)),
+    deleteStep: write((step) => drop(maps.steps, [step])),
     deleteAll: write(() => {
-      Object.values(maps).forEach((map) => map.clear());
+      Object.values({ ...maps, ...deleted, receipts }).forEach((held) => held.clear());
       current = DEFAULT_SETTINGS;
       checkpoint = null;
     }),

@@ -5,6 +5,7 @@ import { useReread } from '@/hooks/queries/useReread';
 import { useWording } from '@/hooks/useWording';
 import { describeError } from '@/i18n/errors';
 import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
 import { Page } from './Page';
 import { StatusMessage } from './StatusMessage';
 
@@ -13,18 +14,22 @@ export function ReadFailure({ error }: { error: unknown }): ReactNode {
   const { t } = words;
   const reread = useReread();
   const resetSettings = useResetSettings();
-  const action = hasErrorCode(error, 'settingsDamaged')
-    ? { title: t('state.resetSettings'), onPress: resetSettings.mutate }
-    : { title: t('action.retry'), onPress: reread };
   return (
     <Page>
       <StatusMessage
         icon="warning-outline"
         tone="red"
-        title={t('state.failed')}
+        title={t(hasErrorCode(error, 'wipeUnfinished') ? 'wipe.unfinished' : 'state.failed')}
         help={describeError(error, words)}
-        action={action}
+        action={{ title: t('action.retry'), onPress: reread }}
       />
+      {hasErrorCode(error, 'settingsDamaged') && (
+        <Button
+          title={t('state.resetSettings')}
+          variant="secondary"
+          onPress={() => resetSettings.mutate()}
+        />
+      )}
     </Page>
   );
 }

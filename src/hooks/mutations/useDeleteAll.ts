@@ -9,8 +9,10 @@ export function useDeleteAll(): Write<void> {
   const client = useQueryClient();
   return useWrite(async () => {
     try {
-      await repository.deleteAll();
-      await withErrorCode('fileWrite', () => files.clearTemporary());
+      // Exported files hold records too. The next launch clears any that are left.
+      await repository
+        .deleteAll()
+        .finally(() => withErrorCode('wipeUnfinished', () => files.clearTemporary()));
     } finally {
       resetStores();
       // clear() would leave mounted screens showing the deleted records.

@@ -17,6 +17,12 @@ export function useResetSettings(): Write<void> {
   const client = useQueryClient();
   return useWrite(async () => {
     await repository.resetSettings();
+    // The first-launch screens would look as if the records had gone too.
+    const [first, ...others] = (await repository.listDisputes()).disputes;
+    if (first) {
+      const activeDisputeId = others.length === 0 ? first.id : null;
+      await repository.saveSettings({ disclaimerAcceptedAt: first.createdAt, activeDisputeId });
+    }
     await client.resetQueries();
   });
 }

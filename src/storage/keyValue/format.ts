@@ -1,54 +1,59 @@
 import { z } from 'zod';
 import { AppError } from '@/domain/appError';
-import { checkpointSchema, type Checkpoint } from '@/domain/checkpoint';
+import { receiptSchema } from '@/domain/backupReceipt';
+import { checkpointSchema } from '@/domain/checkpoint';
 import { disputeSchema, type Dispute } from '@/domain/dispute';
 import { eventSchema, type NoiseEvent } from '@/domain/event';
-import { dateKeySchema } from '@/domain/localTime';
-import { settingsSchema, type Settings } from '@/domain/settings';
+import { dateKeySchema, dateOf, timestampSchema } from '@/domain/localTime';
+import { idSchema } from '@/domain/record';
+import { settingsSchema } from '@/domain/settings';
 import { stepSchema, type Step } from '@/domain/step';
 import { parseJson } from '@/lib/json';
 import { FORMAT_VERSION, migrate } from '../migrations';
-
-export const KEY_PREFIX = 'noiselog:';
-export const SETTINGS_KEY = `${KEY_PREFIX}settings`;
-export const CHECKPOINT_KEY = `${KEY_PREFIX}checkpoint`;
-export const MANIFEST_PREFIX = `${KEY_PREFIX}dispute:`;
-export const PAGE_PREFIX = `${KEY_PREFIX}page:`;
-export const pageKey = (disputeId: string, serial: number): string =>
-  `${PAGE_PREFIX}${disputeId}:${serial}`;
-
-export function readPageKey(key: string): { disputeId: string; serial: number } {
-  const split = key.lastIndexOf(':');
-  return { disputeId: key.slice(PAGE_PREFIX.length, split), serial: Number(key.slice(split + 1)) };
-}
+import type { StoredValue } from './seal';
 
 const pageRefSchema = z.object({
   serial: z.int(),
   from: dateKeySchema,
   to: dateKeySchema,
   count: z.int(),
+  /** A change could not rewrite it, so it may hold events since deleted or saved elsewhere. */
+  stale: z.boolean().optional(),
 });
 export type PageRef = z.infer<typeof pageRefSchema>;
 
+export const deletionSchema = z.object({ at: timestampSchema, ids: z.array(z.string()) });
+export type Deletion = z.infer<typeof deletionSchema>;
+
 const versioned = z.object({ version: z.literal(FORMAT_VERSION) });
 const newerSchema = z.object({ version: z.number().gt(FORMAT_VERSION) });
-const storedSettingsSchema = versioned.extend({ settings: settingsSchema });
-const storedCheckpointSchema = versioned.extend(checkpointSchema.shape);
-const storedPageSchema = versioned.extend({ events: z.custom<unknown[]>(Array.isArray) });
-const storedManifestSchema = z.compile(
-  versioned.extend({
-    dispute: disputeSchema,
-    steps: z.array(z.unknown()).default([]),
-    pages: z.array(pageRefSchema),
-    events: z.array(z.unknown()),
-    damaged: z.array(z.unknown()).default([]),
-  }),
-);
 
-export interface Partition<T> {
-  valid: T[];
-  damaged: unknown[];
-}
+/** Each kind of stored value. */
+const SCHEMAS = {
+  any: versioned.loose(),
+  settings: versioned.extend({ settings: settingsSchema }),
+  checkpoint: versioned.extend({ checkpoint: checkpointSchema }),
+  receipt: versioned.extend({ receipt: receiptSchema }),
+  page: versioned.extend({ events: z.custom<unknown[]>(Array.isArray) }),
+  ids: versioned.extend({ ids: z.array(z.string()) }),
+  deleted: versioned.extend({ deleted: z.array(deletionSchema) }),
+  deletedDispute: versioned.extend({ deletedAt: timestampSchema }),
+  manifest: z.compile(
+    versioned.extend({
+      dispute: disputeSchema,
+      steps: z.array(z.unknown()).default([]),
+      pages: z.array(pageRefSchema),
+      events: z.array(z.unknown()),
+      damaged: z.array(z.unknown()).default([]),
+      deleted: z.array(deletionSchema).default([]),
+      deletedLists: z.array(z.int()).default([]),
+      movingTo: idSchema.optional(),
+      salvaged: z.boolean().optional(),
+    }),
+  ),
+};
+type Decoded = { [Kind in keyof typeof SCHEMAS]: z.infer<(typeof SCHEMAS)[Kind]> };
+const schemas: { [Kind in keyof Decoded]: z.ZodType<Decoded[Kind]> } = SCHEMAS;
 
 /** The value under a dispute's key: the one commit point for all that belongs to the dispute. */
 export interface DisputeManifest {
@@ -59,9 +64,41 @@ export interface DisputeManifest {
   events: readonly NoiseEvent[];
   /** Entries that fail the schema. They are carried along as they are, never dropped. */
   damaged: readonly unknown[];
+  /** The latest deletes of events and steps, and the serials of the lists of earlier ones. */
+  deleted: readonly Deletion[];
+  deletedLists: readonly number[];
+  /** Set while events are being copied to that dispute. */
+  movingTo?: string;
+  /** Rebuilt from what was left of a damaged one. */
+  salvaged?: boolean;
 }
 
-function partitionValid<T>(entries: readonly unknown[], schema: z.ZodType<T>): Partition<T> {
+export interface Partition<T> {
+  valid: T[];
+  damaged: unknown[];
+}
+
+export const emptyManifest = (dispute: Dispute): DisputeManifest => ({
+  dispute,
+  steps: [],
+  pages: [],
+  events: [],
+  damaged: [],
+  deleted: [],
+  deletedLists: [],
+});
+
+export const hasStalePages = ({ pages }: DisputeManifest): boolean =>
+  pages.some(({ stale }) => stale);
+
+export const pageRefOf = (serial: number, events: readonly NoiseEvent[]): PageRef => ({
+  serial,
+  from: dateOf(events[0].startedAt),
+  to: dateOf(events[events.length - 1].startedAt),
+  count: events.length,
+});
+
+export function partitionValid<T>(entries: readonly unknown[], schema: z.ZodType<T>): Partition<T> {
   const partition: Partition<T> = { valid: [], damaged: [] };
   for (const entry of entries) {
     const result = schema.safeParse(entry);
@@ -71,50 +108,35 @@ function partitionValid<T>(entries: readonly unknown[], schema: z.ZodType<T>): P
   return partition;
 }
 
-function decodeVersioned<T>(text: string | null, schema: z.ZodType<T>): T | undefined {
-  const value = migrate(parseJson(text ?? ''));
-  const { data } = schema.safeParse(value);
-  if (!data && newerSchema.safeParse(value).success) throw new AppError('storeNewer');
+export const encode = (fields: object): string =>
+  JSON.stringify({ version: FORMAT_VERSION, ...fields });
+
+/** Undefined for a value that is missing or is not of that kind. */
+export function decode<Kind extends keyof Decoded>(
+  kind: Kind,
+  stored: StoredValue | null,
+): Decoded[Kind] | undefined {
+  const value = migrate(parseJson(stored?.text ?? 'null'));
+  const { data } = schemas[kind].safeParse(value);
+  if (!data && stored?.seal !== 'broken' && newerSchema.safeParse(value).success) {
+    throw new AppError('storeNewer');
+  }
   return data;
 }
 
-export const encodeSettings = (settings: Settings): string =>
-  JSON.stringify({ version: FORMAT_VERSION, settings });
-
-export function decodeSettings(text: string | null): Settings {
-  const stored = decodeVersioned(text, storedSettingsSchema);
-  if (!stored) throw new AppError('settingsDamaged');
-  return stored.settings;
-}
-
-export const encodeManifest = (manifest: DisputeManifest): string =>
-  JSON.stringify({ version: FORMAT_VERSION, ...manifest });
-
-export function decodeManifest(text: string | null): DisputeManifest {
-  const stored = decodeVersioned(text, storedManifestSchema);
-  if (!stored) throw new AppError('storeUnreadable');
-  const events = partitionValid(stored.events, eventSchema);
-  const steps = partitionValid(stored.steps, stepSchema);
+export function decodeManifest(stored: StoredValue | null): DisputeManifest | undefined {
+  const manifest = decode('manifest', stored);
+  if (!manifest) return undefined;
+  const events = partitionValid(manifest.events, eventSchema);
+  const steps = partitionValid(manifest.steps, stepSchema);
   return {
-    dispute: stored.dispute,
+    ...manifest,
     steps: steps.valid,
-    pages: stored.pages,
     events: events.valid,
-    damaged: [...stored.damaged, ...events.damaged, ...steps.damaged],
+    damaged: [...manifest.damaged, ...events.damaged, ...steps.damaged],
   };
 }
 
-export const encodeCheckpoint = (checkpoint: Checkpoint): string =>
-  JSON.stringify({ version: FORMAT_VERSION, ...checkpoint });
-
-export const decodeCheckpoint = (text: string | null): Checkpoint | null =>
-  decodeVersioned(text, storedCheckpointSchema) ?? null;
-
-export const encodePage = (events: readonly NoiseEvent[]): string =>
-  JSON.stringify({ version: FORMAT_VERSION, events });
-
 /** A page with no list of events gives nothing; its count in the manifest says what is missing. */
-export function decodePage(text: string | null): Partition<NoiseEvent> {
-  const { data } = storedPageSchema.safeParse(migrate(parseJson(text ?? '')));
-  return partitionValid(data?.events ?? [], eventSchema);
-}
+export const decodePage = (stored: StoredValue | null): Partition<NoiseEvent> =>
+  partitionValid(decode('page', stored)?.events ?? [], eventSchema);

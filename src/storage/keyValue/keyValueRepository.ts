@@ -2,139 +2,166 @@ import { Mutex } from 'async-mutex';
 import { AppError } from '@/domain/appError';
 import { disputeSchema } from '@/domain/dispute';
 import { instantOf } from '@/domain/localTime';
-import { withoutRecord, withRecords } from '@/domain/record';
-import { settingsSchema } from '@/domain/settings';
+import { idsOf, withoutRecord, withRecords } from '@/domain/record';
+import { changedSettings, DEFAULT_SETTINGS } from '@/domain/settings';
 import { compareSteps, MAX_STEPS, stepSchema } from '@/domain/step';
-import { pacer, stageOf } from '@/lib/job';
+import type { Job } from '@/lib/job';
 import type { Repository } from '../repository';
+import { Checkpoints } from './checkpoints';
+import { listDeleted, withDeleted, withoutDeleted } from './deletions';
 import type { DisputeStore } from './disputeStore';
 import {
-  CHECKPOINT_KEY,
-  decodeCheckpoint,
-  encodeCheckpoint,
-  MANIFEST_PREFIX,
-  KEY_PREFIX,
-  SETTINGS_KEY,
-} from './format';
-import { LogChange } from './logChange';
-import { readLog } from './readLog';
-import { withErrorCodes, type KeyValueStore } from './store';
-import { StoreIndex } from './storeIndex';
+  deleteEvents,
+  manifestOf,
+  moveEvents,
+  saveEvents,
+  tryUndoMoves,
+  undoMoves,
+} from './eventWrites';
+import { decode, emptyManifest, encode } from './format';
+import { receiptKey } from './keys';
+import { maintain, type Depth, type WithIndex } from './maintenance';
+import { MirroredStore } from './mirroredStore';
+import { countEvents, readLastWritten, readLog } from './readLog';
+import type { KeyValueStore } from './store';
+import { skipUnreadable, StoreIndex } from './storeIndex';
+import { wipe } from './wipe';
 
-/** Manifests go first, so that a cut-off wipe leaves no dispute with missing pages. */
-function inWipeOrder(keys: readonly string[]): string[] {
-  const rank = (key: string): number =>
-    key.startsWith(MANIFEST_PREFIX) ? 0 : key === SETTINGS_KEY ? 2 : 1;
-  return keys.filter((key) => key.startsWith(KEY_PREFIX)).sort((a, b) => rank(a) - rank(b));
+export interface KeyValueRepository extends Repository {
+  maintain(depth: Depth, job?: Job): Promise<void>;
 }
 
-/** The repository over AsyncStorage or its like. docs/formats.md gives the layout. */
-export function createKeyValueRepository(backing: KeyValueStore): Repository {
-  const store = withErrorCodes(backing);
+/** The repository over AsyncStorage or its like, and a spare copy. docs/formats.md gives the layout. */
+export function createKeyValueRepository(
+  main: KeyValueStore,
+  spare: KeyValueStore,
+): KeyValueRepository {
+  const mirrored = new MirroredStore(main, spare);
+  const checkpoints = new Checkpoints(mirrored);
   const storeLock = new Mutex();
   let opened: StoreIndex | undefined;
 
-  const withIndex = <T>(work: (index: StoreIndex) => T | Promise<T>): Promise<T> =>
-    storeLock.runExclusive(async () => work((opened ??= await StoreIndex.open(store))));
+  const withIndex: WithIndex = (work) =>
+    storeLock.runExclusive(async () => {
+      if (!opened) {
+        const index = await StoreIndex.open(mirrored);
+        await tryUndoMoves(index);
+        opened = index;
+      }
+      return work(opened);
+    });
 
-  const withDisputeStore = <T>(
+  /** Once a dispute has opened, reading it waits for no write. */
+  const toRead = async (id: string): Promise<DisputeStore> =>
+    opened?.disputeStores.get(id) ?? withIndex((index) => index.disputeStore(id));
+
+  async function toChange(index: StoreIndex, id: string): Promise<DisputeStore> {
+    const store = await index.disputeStore(id);
+    await undoMoves(index, id);
+    return store;
+  }
+
+  const change = (
     id: string,
-    work: (disputeStore: DisputeStore) => T | Promise<T>,
-  ): Promise<T> => withIndex(async (index) => work(await index.disputeStore(id)));
+    work: (store: DisputeStore, index: StoreIndex) => Promise<void>,
+  ): Promise<void> => withIndex(async (index) => work(await toChange(index, id), index));
 
-  const change = (id: string, work: (draft: LogChange) => void | Promise<void>): Promise<void> =>
-    withDisputeStore(id, (disputeStore) =>
-      disputeStore.commit(async (writePage) => {
-        if (!disputeStore.manifest) throw new AppError('disputeGone');
-        const draft = new LogChange(disputeStore, disputeStore.manifest, writePage);
-        await work(draft);
-        return draft.manifest;
-      }),
-    );
-
-  const repository: Repository = {
-    loadSettings: () => withIndex(({ settings }) => settings),
+  return {
+    loadSettings: () => withIndex((index) => index.loadSettings()),
     saveSettings: (changes) =>
-      withIndex((index) =>
-        index.saveSettings(settingsSchema.parse({ ...index.settings, ...changes })),
+      withIndex(async (index) =>
+        index.saveSettings(changedSettings(await index.loadSettings(), changes)),
       ),
     resetSettings: () =>
-      storeLock.runExclusive(() => {
-        opened = undefined;
-        return store.removeItem(SETTINGS_KEY);
-      }),
+      withIndex(async (index) => void (await index.saveSettings(DEFAULT_SETTINGS))),
 
     listDisputes: () =>
       withIndex(async (index) => {
-        const { disputeStores, unreadable } = await index.list();
-        const disputes = disputeStores
-          .flatMap(({ manifest }) => manifest?.dispute ?? [])
+        const unreadable = await index.openAll();
+        const manifests = [...index.disputeStores.values()].flatMap(
+          ({ manifest }) => manifest ?? [],
+        );
+        const disputes = manifests
+          .map(({ dispute }) => dispute)
           .sort((a, b) => instantOf(a.createdAt) - instantOf(b.createdAt));
-        return { disputes, unreadable };
+        const salvagedIds = manifests.flatMap(({ salvaged, dispute }) =>
+          salvaged ? dispute.id : [],
+        );
+        return { disputes, unreadable, salvagedIds };
       }),
-    saveDispute: (dispute) =>
-      withDisputeStore(dispute.id, (disputeStore) =>
-        disputeStore.commit(() => ({
-          ...(disputeStore.manifest ?? { steps: [], pages: [], events: [], damaged: [] }),
-          dispute: disputeSchema.parse(dispute),
-        })),
-      ),
+    saveDispute: (unchecked) =>
+      withIndex(async (index) => {
+        const dispute = disputeSchema.parse(unchecked);
+        const store =
+          (await index.disputeStore(dispute.id).catch(skipUnreadable)) ??
+          (await index.rebuild(dispute.id));
+        const manifest = store.manifest ?? emptyManifest(dispute);
+        await store.commit(() => ({ ...manifest, dispute, salvaged: undefined }));
+      }),
     deleteDispute: (disputeId) =>
-      withDisputeStore(disputeId, (disputeStore) => disputeStore.remove()),
+      change(disputeId, (store, { reserve }) => reserve.spendOn(() => store.delete())),
 
-    listEvents: async (disputeId, window) =>
-      readLog(await withDisputeStore(disputeId, (disputeStore) => disputeStore), window),
-    countEvents: (disputeId) =>
-      withDisputeStore(disputeId, ({ manifest }) =>
-        manifest
-          ? manifest.pages.reduce((sum, { count }) => sum + count, manifest.events.length)
-          : 0,
-      ),
+    listEvents: async (disputeId, window) => readLog(await toRead(disputeId), window),
+    listLastWritten: async (disputeId) => readLastWritten(await toRead(disputeId)),
+    countEvents: async (disputeId) => countEvents(await toRead(disputeId)),
     // No pacing here: Android runs no timers in the background, where a measurement may end.
-    saveEvent: (event) =>
-      change(event.disputeId, async (draft) => {
-        await draft.takeOutOne(event, 'save');
-        await draft.add([event]);
-      }),
+    saveEvent: (event) => change(event.disputeId, (store) => saveEvents(store, [event])),
     saveEvents: (disputeId, events, job = {}) =>
-      change(disputeId, async (draft) => {
-        await draft.takeOutAll(events, pacer(stageOf(job, 0, 0.3)));
-        await draft.addAll(events, pacer(stageOf(job, 0.3, 1)));
+      change(disputeId, async (store, { reserve }) => {
+        await saveEvents(store, events, job);
+        await reserve.holdFor(store);
       }),
     deleteEvents: (disputeId, events) =>
-      change(disputeId, async (draft) => {
-        for (const event of events) await draft.takeOutOne(event, 'delete');
+      change(disputeId, (store, index) => deleteEvents(index, store, events, {})),
+    moveEvents: (fromDisputeId, moved) =>
+      change(fromDisputeId, async (source, index) => {
+        const target = await toChange(index, moved.at(0)?.disputeId ?? fromDisputeId);
+        if (target !== source) await moveEvents(index, source, target, moved);
       }),
-    moveEvents: async (fromDisputeId, moved) => {
-      await repository.saveEvents(moved[0].disputeId, moved);
-      await repository.deleteEvents(fromDisputeId, moved);
-    },
 
-    listSteps: (disputeId) => withDisputeStore(disputeId, ({ manifest }) => manifest?.steps ?? []),
+    listSteps: async (disputeId) => (await toRead(disputeId)).manifest?.steps ?? [],
     saveSteps: (disputeId, saved) =>
-      change(disputeId, (draft) => {
-        const steps = withRecords(draft.manifest.steps, stepSchema.array().parse(saved));
-        if (steps.length > MAX_STEPS) throw new AppError('tooManySteps');
-        draft.manifest = { ...draft.manifest, steps: steps.sort(compareSteps) };
-      }),
-    deleteStep: (step) =>
-      change(step.disputeId, (draft) => {
-        draft.manifest = { ...draft.manifest, steps: withoutRecord(draft.manifest.steps, step.id) };
+      change(disputeId, (store) =>
+        store.commit(() => {
+          const manifest = manifestOf(store);
+          const steps = withRecords(manifest.steps, stepSchema.array().parse(saved));
+          if (steps.length > MAX_STEPS) throw new AppError('tooManySteps');
+          steps.sort(compareSteps);
+          return withoutDeleted(store, { ...manifest, steps }, new Set(idsOf(saved)));
+        }),
+      ),
+    deleteStep: ({ id, disputeId }) =>
+      change(disputeId, (store, { reserve }) => {
+        const manifest = manifestOf(store);
+        const without = { ...manifest, steps: withoutRecord(manifest.steps, id) };
+        return reserve.spendOn(() => store.commit(() => withDeleted(store, without, [id])));
       }),
 
-    loadCheckpoint: async () => decodeCheckpoint(await store.getItem(CHECKPOINT_KEY)),
-    saveCheckpoint: (checkpoint) =>
-      storeLock.runExclusive(() =>
-        checkpoint
-          ? store.setItem(CHECKPOINT_KEY, encodeCheckpoint(checkpoint))
-          : store.removeItem(CHECKPOINT_KEY),
+    listDeleted: () => withIndex((index) => listDeleted([...index.disputeStores.values()])),
+
+    loadReceipt: async (kind) =>
+      decode('receipt', await mirrored.read(receiptKey(kind)))?.receipt ?? null,
+    saveReceipt: (kind, receipt) =>
+      withIndex(() =>
+        receipt
+          ? mirrored.write(receiptKey(kind), encode({ receipt }))
+          : mirrored.remove(receiptKey(kind)),
       ),
 
+    loadCheckpoint: () => withIndex((index) => checkpoints.load(index)),
+    saveCheckpoint: (checkpoint) => checkpoints.save(checkpoint),
+
     deleteAll: () =>
-      storeLock.runExclusive(async () => {
+      storeLock.runExclusive(() => {
         opened = undefined;
-        for (const key of inWipeOrder(await store.getAllKeys())) await store.removeItem(key);
+        return checkpoints.lock.runExclusive(() => wipe(mirrored));
       }),
+
+    maintain: (depth, job = {}) =>
+      maintain(
+        (work) => withIndex((index) => checkpoints.lock.runExclusive(() => work(index))),
+        depth,
+        job,
+      ),
   };
-  return repository;
 }

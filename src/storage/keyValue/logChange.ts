@@ -2,111 +2,137 @@ import { compareEvents, eventSchema, type NoiseEvent } from '@/domain/event';
 import { dateOf } from '@/domain/localTime';
 import { mergeInto } from '@/domain/log';
 import { holdsDate } from '@/domain/period';
-import { inBatches, type Pace } from '@/lib/job';
-import type { DisputeStore, WritePage } from './disputeStore';
-import { decodePage, type DisputeManifest, type PageRef } from './format';
-import { pack } from './packing';
+import { idsOf } from '@/domain/record';
+import { inBatches, pacer, stageOf, type Job, type Pace } from '@/lib/job';
+import { withDeleted, withoutDeleted } from './deletions';
+import type { DisputeStore } from './disputeStore';
+import { decodePage, type DisputeManifest, type PageRef, type Partition } from './format';
+import { fillsHalfPage, mayHaveRoom, overflowOf, splitIntoPages } from './packing';
 
-/** The events whose stored copies are still to be found, by id. */
-type Sought = Map<string, NoiseEvent>;
+/** Up to this many ids are quicker to look for in a page's text than the page is to decode. */
+const FEW_IDS = 10;
 
 const couldHold = (page: PageRef, event: NoiseEvent): boolean =>
   holdsDate(page, dateOf(event.startedAt));
 
 /** One change to a dispute's events. It writes new pages and builds the manifest that lists them. */
 export class LogChange {
+  /** The events that need a new page, in order. */
+  private readonly unpaged: NoiseEvent[] = [];
+
   constructor(
-    private readonly disputeStore: DisputeStore,
-    public manifest: DisputeManifest,
-    private readonly writePage: WritePage,
+    private readonly store: DisputeStore,
+    private manifest: DisputeManifest,
+    /** Without one, the change uses no timer. */
+    private readonly job?: Job,
   ) {}
 
-  /** Takes out the stored copy of one event, reading as few pages as it can. */
-  async takeOutOne(event: NoiseEvent, purpose: 'save' | 'delete'): Promise<void> {
-    const sought = this.takeOutOfManifest([event]);
-    // An event that was never revised is new or a retry. It can't be under another date, and a
-    // page that won't open must not stop it from being recorded.
-    const isFresh = purpose === 'save' && event.createdAt === event.updatedAt;
-    const likely = this.manifest.pages.filter((page) => couldHold(page, event));
-    const pages = isFresh ? likely : new Set([...likely, ...this.manifest.pages]);
-    const failure = await this.search(pages, sought, async (page, text) => {
-      if (text?.includes(JSON.stringify(event.id))) await this.takeOutOfPage(page, text, sought);
+  async save(events: readonly NoiseEvent[]): Promise<DisputeManifest> {
+    // One event that was never revised is new or a retry, so it can't be under another date.
+    const isFresh = events.length === 1 && events[0].createdAt === events[0].updatedAt;
+    const added = await this.takeOut(events, isFresh);
+    this.manifest = await withoutDeleted(
+      this.store,
+      this.manifest,
+      added,
+      isFresh ? [] : undefined,
+    );
+    if (!isFresh) this.countAsRestored(events.filter(({ id }) => added.has(id)));
+
+    await inBatches(events, this.pace(0.3, 0.5), (batch) => {
+      const checked = batch.map((event) => eventSchema.parse(event)).sort(compareEvents);
+      const latest = mergeInto([...this.manifest.events], checked);
+      mergeInto(this.unpaged, latest.splice(0, overflowOf(latest)));
+      this.manifest = { ...this.manifest, events: latest };
     });
-    if (failure && !isFresh) throw failure;
+    return this.writePages();
   }
 
-  async takeOutAll(events: readonly NoiseEvent[], pace: Pace): Promise<void> {
-    const sought = this.takeOutOfManifest(events);
-    const pages = [...this.manifest.pages].reverse();
-    const losses = new Map<PageRef, number>();
-    const failure = await this.search(pages, sought, async (page, text) => {
-      losses.set(page, await this.takeOutOfPage(page, text, sought));
-      await pace(losses.size / pages.length);
-    });
-    if (failure) throw failure;
-    for (const [page, lost] of losses) if (lost > 0) this.subtractRestored(page, lost, sought);
+  async delete(events: readonly NoiseEvent[]): Promise<DisputeManifest> {
+    await this.takeOut(events, false);
+    return withDeleted(this.store, await this.writePages(), idsOf(events));
   }
 
-  /** Adds to the manifest, and moves its oldest events to a page whenever it is full. */
-  async add(events: readonly NoiseEvent[]): Promise<void> {
-    const checked = events.map((event) => eventSchema.parse(event)).sort(compareEvents);
-    const lists = pack(mergeInto([...this.manifest.events], checked));
-    const latest = lists.pop() ?? [];
-    let { pages } = this.manifest;
-    for (const list of lists) pages = [...pages, await this.writePage(list)];
-    this.manifest = { ...this.manifest, pages, events: latest };
-  }
+  /** Takes out the stored copies, reading as few pages as it can. Returns the ids not found. */
+  private async takeOut(events: readonly NoiseEvent[], isFresh: boolean): Promise<Set<string>> {
+    const sought = new Set(idsOf(events));
+    const latest = this.manifest.events.filter(({ id }) => !sought.delete(id));
+    this.manifest = { ...this.manifest, events: latest };
+    if (sought.size === 0) return sought;
 
-  addAll(events: readonly NoiseEvent[], pace: Pace): Promise<void> {
-    return inBatches(events, pace, (batch) => this.add(batch));
-  }
-
-  /** Passes by a page that won't open, and returns its error if an event may still be in it. */
-  private async search(
-    pages: Iterable<PageRef>,
-    sought: Sought,
-    visit: (page: PageRef, text: string | null) => Promise<void>,
-  ): Promise<unknown> {
-    let failure: unknown;
-    for (const page of pages) {
+    const likely = this.manifest.pages.filter((page) => couldHold(page, events[0]));
+    const pages = isFresh ? likely : [...new Set([...likely, ...this.manifest.pages])];
+    const unread = new Set<PageRef>();
+    const pace = this.pace(0, 0.3);
+    for (const [index, page] of pages.entries()) {
       if (sought.size === 0) break;
-      await this.disputeStore.readPage(page).then(
-        (text) => visit(page, text),
-        (error: unknown) => void (failure = error),
+      if (!page.stale && !(await this.takeOutOfPage(page, sought))) unread.add(page);
+      await pace(index / pages.length);
+    }
+    if (sought.size > 0 && unread.size > 0) {
+      this.setPages(
+        this.manifest.pages.map((page) => (unread.has(page) ? { ...page, stale: true } : page)),
       );
     }
-    return sought.size > 0 ? failure : undefined;
-  }
-
-  private takeOutOfManifest(events: readonly NoiseEvent[]): Sought {
-    const sought = new Map(events.map((event) => [event.id, event]));
-    this.manifest = {
-      ...this.manifest,
-      events: this.manifest.events.filter(({ id }) => !sought.delete(id)),
-    };
     return sought;
   }
 
-  /** Returns how many of the page's events can't be read. */
-  private async takeOutOfPage(page: PageRef, text: string | null, sought: Sought): Promise<number> {
-    const { valid, damaged } = decodePage(text);
-    const kept = valid.filter(({ id }) => !sought.delete(id));
-    if (kept.length < valid.length) {
-      this.replace(page, kept.length > 0 ? [await this.writePage(kept)] : []);
-      this.manifest = { ...this.manifest, damaged: [...this.manifest.damaged, ...damaged] };
+  /** Returns whether the page could be read whole. If not, it is left as it is. */
+  private takeOutOfPage(page: PageRef, sought: Set<string>): Promise<boolean | undefined> {
+    return this.store.readPart('page', page.serial, (stored) => {
+      if (stored?.seal === 'intact' && sought.size <= FEW_IDS) {
+        if (![...sought].some((id) => stored.text.includes(JSON.stringify(id)))) return true;
+      }
+      const { valid, damaged } = decodePage(stored);
+      if (valid.length < page.count) return false;
+      const kept = valid.filter(({ id }) => !sought.delete(id));
+      if (kept.length < valid.length) this.unlist(page, { valid: kept, damaged });
+      return true;
+    });
+  }
+
+  /** For pages lost with no list of ids: exactly their number, on their dates, counts as them. */
+  private countAsRestored(added: readonly NoiseEvent[]): void {
+    const stale = this.manifest.pages.filter((page) => page.stale && page.count > 0);
+    if (stale.length === 0) return;
+    const back = added.filter((event) => stale.some((page) => couldHold(page, event)));
+    if (back.length !== stale.reduce((sum, { count }) => sum + count, 0)) return;
+    this.setPages(this.manifest.pages.map((page) => (page.stale ? { ...page, count: 0 } : page)));
+  }
+
+  private async writePages(): Promise<DisputeManifest> {
+    if (this.unpaged.length === 0) return this.manifest;
+    await this.mergeSmallPages();
+    const lists = splitIntoPages(this.unpaged);
+    const pace = this.pace(0.5, 1);
+    for (const [index, list] of lists.entries()) {
+      this.setPages([...this.manifest.pages, await this.store.addPage(list)]);
+      await pace((index + 1) / lists.length);
     }
-    return page.count - valid.length;
+    return this.manifest;
   }
 
-  /** Events that a restore brings back to a damaged page's dates are no longer missing from it. */
-  private subtractRestored(page: PageRef, lost: number, added: Sought): void {
-    const back = [...added.values()].filter((event) => couldHold(page, event)).slice(-lost);
-    for (const { id } of back) added.delete(id);
-    this.replace(page, [{ ...page, count: page.count - back.length }]);
+  /** A page is written under half full only if no other has room, so small ones never pile up. */
+  private async mergeSmallPages(): Promise<void> {
+    const small = this.manifest.pages.filter(({ stale, count }) => !stale && mayHaveRoom(count));
+    for (const page of small.sort((a, b) => a.count - b.count)) {
+      if (fillsHalfPage(this.unpaged)) return;
+      const events = await this.store.readPage(page);
+      if (events && events.valid.length >= page.count) this.unlist(page, events);
+    }
   }
 
-  private replace(page: PageRef, others: PageRef[]): void {
-    const pages = this.manifest.pages.flatMap((each) => (each === page ? others : each));
+  private unlist(page: PageRef, { valid, damaged }: Partition<NoiseEvent>): void {
+    mergeInto(this.unpaged, valid);
+    this.setPages(this.manifest.pages.filter((each) => each !== page));
+    this.manifest = { ...this.manifest, damaged: [...this.manifest.damaged, ...damaged] };
+  }
+
+  private setPages(pages: readonly PageRef[]): void {
     this.manifest = { ...this.manifest, pages };
+  }
+
+  private pace(from: number, to: number): Pace {
+    return this.job ? pacer(stageOf(this.job, from, to)) : () => Promise.resolve();
   }
 }

@@ -1,27 +1,41 @@
 import type { NoiseEvent } from '@/domain/event';
-import { byteLength } from '@/lib/json';
 
-/** Far below the 2 MB that Android can read back, and quick to rewrite on every save. */
-const VALUE_LIMIT = 128 * 1024;
-/** Leaves the newest events in the dispute's own key, where the first screen finds them. */
-const PAGE_FILL = 96 * 1024;
+/** Far below the 2 MB that Android can read back. */
+const PAGE_LIMIT = 128 * 1024;
+/** The dispute's key is rewritten on every save and read at every launch, so it holds less. */
+const MANIFEST_LIMIT = 56 * 1024;
+/** What stays in a full one, for the first screen. */
+const MANIFEST_KEEP = 24 * 1024;
+const BYTES_WITHOUT_MEMO = 450;
 
-const bytesOf = (value: unknown): number => byteLength(JSON.stringify(value));
+/** An estimate, which saves encoding each event twice. */
+const bytesOf = ({ memo }: NoiseEvent): number => BYTES_WITHOUT_MEMO + 3 * (memo?.length ?? 0);
+const totalBytes = (events: readonly NoiseEvent[]): number =>
+  events.reduce((sum, event) => sum + bytesOf(event), 0);
 
-/** Cuts ordered events into lists that each fit one stored value. */
-export function pack(events: readonly NoiseEvent[]): (readonly NoiseEvent[])[] {
-  if (events.length === 0) return [];
-  if (bytesOf(events) <= VALUE_LIMIT) return [events];
-  const lists: NoiseEvent[][] = [];
-  let room = 0;
+export const fillsHalfPage = (events: readonly NoiseEvent[]): boolean =>
+  totalBytes(events) >= PAGE_LIMIT / 2;
+export const mayHaveRoom = (count: number): boolean =>
+  count * BYTES_WITHOUT_MEMO < PAGE_LIMIT * 0.7;
+
+/** How many of a manifest's oldest events must go to a page. */
+export function overflowOf(events: readonly NoiseEvent[]): number {
+  let bytes = totalBytes(events);
+  if (bytes <= MANIFEST_LIMIT) return 0;
+  let count = 0;
+  while (bytes > MANIFEST_KEEP) bytes -= bytesOf(events[count++]);
+  return count;
+}
+
+/** Cuts ordered events into the fewest pages, of about equal size. */
+export function splitIntoPages(events: readonly NoiseEvent[]): NoiseEvent[][] {
+  const total = totalBytes(events);
+  const share = total / Math.ceil(total / PAGE_LIMIT);
+  const pages: NoiseEvent[][] = [];
+  let before = 0;
   for (const event of events) {
-    const bytes = bytesOf(event) + 1;
-    if (bytes > room) {
-      lists.push([]);
-      room = PAGE_FILL;
-    }
-    lists[lists.length - 1].push(event);
-    room -= bytes;
+    (pages[Math.floor(before / share)] ??= []).push(event);
+    before += bytesOf(event);
   }
-  return lists;
+  return pages;
 }

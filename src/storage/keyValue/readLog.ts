@@ -1,24 +1,17 @@
 import type { NoiseEvent } from '@/domain/event';
 import { shiftDate, type DateKey } from '@/domain/localTime';
 import { eventsSince, mergeInto, type EventLog } from '@/domain/log';
-import { recordSchema } from '@/domain/record';
 import type { RecentWindow } from '../repository';
 import type { DisputeStore } from './disputeStore';
-import { decodePage, type DisputeManifest, type PageRef } from './format';
+import { hasStalePages, type DisputeManifest, type PageRef } from './format';
+import { resolveLog } from './stalePages';
 
 type ReadPage = (page: PageRef) => Promise<readonly NoiseEvent[]>;
 
-const identified = recordSchema.pick({ id: true });
+const LAST_WRITTEN_PAGES = 3;
 
 const newestOf = (pages: readonly PageRef[]): PageRef =>
   pages.reduce((newest, page) => (page.to >= newest.to ? page : newest));
-
-/** A damaged entry stops counting once a restore has brought back a sound copy. */
-function countMissing(damaged: readonly unknown[], events: readonly NoiseEvent[]): number {
-  if (damaged.length === 0) return 0;
-  const ids = new Set<unknown>(events.map(({ id }) => id));
-  return damaged.filter((entry) => !ids.has(identified.safeParse(entry).data?.id)).length;
-}
 
 async function readSince(
   manifest: DisputeManifest,
@@ -33,7 +26,6 @@ async function readSince(
     mergeInto(events, found);
   }
   mergeInto(events, manifest.events);
-  unreadable += countMissing(manifest.damaged, events);
   return { events: eventsSince(events, since), since, unreadable };
 }
 
@@ -53,25 +45,41 @@ async function readRecent(
 }
 
 /** Takes no lock, so that saving a noise never waits for a long log to load. */
-export async function readLog(
-  disputeStore: DisputeStore,
-  window?: RecentWindow,
-): Promise<EventLog> {
-  // A page never changes under its serial, so a second pass reads only the new ones.
-  const seen = new Map<number, readonly NoiseEvent[]>();
+export async function readLog(store: DisputeStore, window?: RecentWindow): Promise<EventLog> {
+  // A second pass reads only the pages that have changed.
+  const seen = new Map<PageRef, readonly NoiseEvent[]>();
   const read: ReadPage = async (page) => {
-    const events =
-      seen.get(page.serial) ??
-      decodePage(await disputeStore.readPage(page).catch(() => null)).valid;
-    seen.set(page.serial, events);
+    const events = seen.get(page) ?? (await store.readPage(page))?.valid ?? [];
+    seen.set(page, events);
     return events;
   };
+  async function readAs(manifest: DisputeManifest): Promise<EventLog> {
+    if (hasStalePages(manifest) || manifest.damaged.length > 0) {
+      return (await resolveLog(store, manifest)).log;
+    }
+    return window ? readRecent(manifest, read, window) : readSince(manifest, read, null);
+  }
 
-  for (let { manifest } = disputeStore; manifest; { manifest } = disputeStore) {
-    const log = await (window
-      ? readRecent(manifest, read, window)
-      : readSince(manifest, read, null));
-    if (disputeStore.manifest === manifest) return log;
+  for (let { manifest } = store; manifest; { manifest } = store) {
+    const log = await readAs(manifest);
+    if (store.manifest === manifest) return log;
   }
   return { events: [], since: null, unreadable: 0 };
+}
+
+export async function countEvents(store: DisputeStore): Promise<number> {
+  const { manifest } = store;
+  return manifest && !hasStalePages(manifest)
+    ? manifest.pages.reduce((sum, { count }) => sum + count, manifest.events.length)
+    : (await readLog(store)).events.length;
+}
+
+/** A manifest lists its pages in the order that they were written. */
+export async function readLastWritten(store: DisputeStore): Promise<readonly NoiseEvent[]> {
+  const { pages = [], events = [] } = store.manifest ?? {};
+  const found = [...events];
+  for (const page of pages.filter(({ stale }) => !stale).slice(-LAST_WRITTEN_PAGES)) {
+    found.push(...((await store.readPage(page))?.valid ?? []));
+  }
+  return found;
 }

@@ -1,6 +1,7 @@
 import { withErrorCode, AppError } from '@/domain/appError';
+import { logError } from '@/lib/logError';
 
-/** The part of AsyncStorage that the repository needs. Only a single write is atomic. */
+/** The part of AsyncStorage that the repository needs. The spare copy offers the same. */
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -8,20 +9,66 @@ export interface KeyValueStore {
   getAllKeys(): Promise<readonly string[]>;
 }
 
-const read = <T>(attempt: () => Promise<T>): Promise<T> =>
-  withErrorCode('storeUnreadable', () => attempt().catch(attempt));
+const TIMEOUT_MS = 2500;
+const TICK_MS = 50;
 
-function rejectWrite(error: unknown): never {
-  // SQLite says "database or disk is full"; iOS speaks of space.
-  throw new AppError(/full|space/i.test(String(error)) ? 'storeFull' : 'storeWrite', error);
+class TimeoutError extends Error {}
+
+/** Counts ticks, so that time spent suspended or busy is not held against the store. */
+function withTimeout<T>(call: Promise<T>): Promise<T> {
+  let timer: ReturnType<typeof setInterval>;
+  return new Promise<T>((resolve, reject) => {
+    let waited = 0;
+    timer = setInterval(() => {
+      waited += TICK_MS;
+      if (waited >= TIMEOUT_MS) reject(new TimeoutError('The store did not answer'));
+    }, TICK_MS);
+    call.then(resolve, reject);
+  }).finally(() => clearInterval(timer));
 }
 
-/** The same store, with a second try for reads and a named cause for each failure. */
-export function withErrorCodes(store: KeyValueStore): KeyValueStore {
+const read = <T>(attempt: () => Promise<T>): Promise<T> =>
+  withErrorCode('storeUnreadable', () =>
+    withTimeout(attempt()).catch(() => withTimeout(attempt())),
+  );
+
+function rejectWrite(error: unknown): never {
+  // SQLite says "database or disk is full"; file systems speak of space, and browsers of a quota.
+  throw new AppError(/full|space|quota/i.test(String(error)) ? 'storeFull' : 'storeWrite', error);
+}
+
+/**
+ * The same store, where every call ends and each failure has a named cause. A failed read and a
+ * hung write get a second try.
+ */
+export function guarded(store: KeyValueStore): KeyValueStore {
+  /** For each key with writes that have not answered, the value that it should end with. */
+  const unanswered = new Map<string, { latest: string | null; count: number }>();
+
+  function send(key: string, value: string | null): Promise<void> {
+    const writes = unanswered.get(key) ?? { latest: value, count: 0 };
+    unanswered.set(key, Object.assign(writes, { latest: value, count: writes.count + 1 }));
+    const call = value === null ? store.removeItem(key) : store.setItem(key, value);
+    return withTimeout(
+      call.finally(() => {
+        // It answered late, and may have landed on top of a newer one.
+        if (writes.latest !== value) {
+          send(key, writes.latest).catch((error: unknown) => logError('redoing a write', error));
+        }
+        if (--writes.count === 0) unanswered.delete(key);
+      }),
+    );
+  }
+
+  const write = (key: string, value: string | null): Promise<void> =>
+    send(key, value).catch((error: unknown) =>
+      error instanceof TimeoutError ? send(key, value).catch(rejectWrite) : rejectWrite(error),
+    );
+
   return {
     getItem: (key) => read(() => store.getItem(key)),
-    getAllKeys: () => read(() => store.getAllKeys()),
-    setItem: (key, value) => store.setItem(key, value).catch(rejectWrite),
-    removeItem: (key) => store.removeItem(key).catch(rejectWrite),
+    getAllKeys: async () => (await read(() => store.getAllKeys())).concat([...unanswered.keys()]),
+    setItem: write,
+    removeItem: (key) => write(key, null),
   };
 }

@@ -1,81 +1,115 @@
-import { hasErrorCode } from '@/domain/appError';
+import { AppError, hasErrorCode } from '@/domain/appError';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import { logError } from '@/lib/logError';
 import { DisputeStore } from './disputeStore';
-import {
-  decodeManifest,
-  decodeSettings,
-  encodeSettings,
-  MANIFEST_PREFIX,
-  PAGE_PREFIX,
-  readPageKey,
-  SETTINGS_KEY,
-} from './format';
-import type { KeyValueStore } from './store';
+import { decode, decodeManifest, encode, type DisputeManifest } from './format';
+import { disputeIdOf, manifestKey, RESERVE_KEY, SETTINGS_KEY, WIPE_KEY } from './keys';
+import type { MirroredStore } from './mirroredStore';
+import { Reserve } from './reserve';
+import { salvage } from './salvage';
+import { finishWipe } from './wipe';
+
+/** With no seal to say so, a changed serial shows as one page missing and another unlisted. */
+function listsWrongPages(store: DisputeStore, { pages }: DisputeManifest): boolean {
+  const unlisted = new Set(store.storedSerials('page'));
+  return pages.filter(({ serial }) => !unlisted.delete(serial)).length > 0 && unlisted.size > 0;
+}
+
+/** For a `catch` that carries on without what could not be read. */
+export function skipUnreadable(error: unknown): undefined {
+  if (hasErrorCode(error, 'storeNewer')) throw error;
+  logError('reading the store', error);
+}
 
 /** The opened store: its settings, and a `DisputeStore` for each dispute. */
 export class StoreIndex {
-  private readonly disputeStores = new Map<string, DisputeStore>();
-  private readonly manifestIds = new Set<string>();
-  private readonly pages = new Map<string, Set<number>>();
+  readonly reserve: Reserve;
+  /** Those that have opened, deleted ones too. */
+  readonly disputeStores = new Map<string, DisputeStore>();
+  /** The keys of each dispute's parts. */
+  private readonly parts = new Map<string, Set<string>>();
+  private settings?: Settings;
 
   private constructor(
-    private readonly store: KeyValueStore,
-    public settings: Settings,
-    keys: readonly string[],
+    readonly store: MirroredStore,
+    keys: ReadonlySet<string>,
   ) {
-    for (const key of keys) {
-      if (key.startsWith(PAGE_PREFIX)) {
-        const { disputeId, serial } = readPageKey(key);
-        this.pages.set(disputeId, (this.pages.get(disputeId) ?? new Set<number>()).add(serial));
-      } else if (key.startsWith(MANIFEST_PREFIX)) {
-        this.manifestIds.add(key.slice(MANIFEST_PREFIX.length));
-      }
-    }
+    this.reserve = new Reserve(store, keys.has(RESERVE_KEY));
+    keys.forEach((key) => {
+      const disputeId = disputeIdOf(key);
+      if (disputeId !== undefined) this.partsOf(disputeId).add(key);
+    });
+    this.parts.forEach((parts, disputeId) => parts.delete(manifestKey(disputeId)));
   }
 
-  /** Changes nothing until it has seen that no part of the store is from a newer version. */
-  static async open(store: KeyValueStore): Promise<StoreIndex> {
-    const keys = await store.getAllKeys();
-    const settings = keys.includes(SETTINGS_KEY)
-      ? decodeSettings(await store.getItem(SETTINGS_KEY))
-      : DEFAULT_SETTINGS;
-    const index = new StoreIndex(store, settings, keys);
-    for (const disputeStore of (await index.list()).disputeStores) await disputeStore.sweep();
+  /** Rejects if any part of the store is from a newer version, so that nothing changes it. */
+  static async open(store: MirroredStore): Promise<StoreIndex> {
+    const { keys, failure } = await store.list();
+    if (keys.has(WIPE_KEY)) {
+      await finishWipe(store);
+      keys.clear();
+    } else if (failure) {
+      logError('listing one copy', failure);
+      // If it is in that copy, it would take what is saved from now on.
+      await store.remove(WIPE_KEY).catch(skipUnreadable);
+    }
+    const index = new StoreIndex(store, keys);
+    await Promise.all([index.loadSettings().catch(skipUnreadable), index.openAll()]);
     return index;
   }
 
+  async loadSettings(): Promise<Settings> {
+    if (!this.settings) {
+      const stored = await this.store.read(SETTINGS_KEY).catch((error: unknown) => {
+        throw new AppError('settingsDamaged', error);
+      });
+      this.settings = stored ? decode('settings', stored)?.settings : DEFAULT_SETTINGS;
+    }
+    if (!this.settings) throw new AppError('settingsDamaged');
+    return this.settings;
+  }
+
   async saveSettings(settings: Settings): Promise<Settings> {
-    await this.store.setItem(SETTINGS_KEY, encodeSettings(settings));
+    await this.store.write(SETTINGS_KEY, encode({ settings }));
     this.settings = settings;
     return settings;
   }
 
-  /** Rejects when the dispute's key can't be read, so that nothing overwrites it. */
+  /** Rejects when the read of the dispute's key fails, so that nothing overwrites it. */
   async disputeStore(disputeId: string): Promise<DisputeStore> {
-    let disputeStore = this.disputeStores.get(disputeId);
-    if (!disputeStore) {
-      const manifest = this.manifestIds.has(disputeId)
-        ? decodeManifest(await this.store.getItem(MANIFEST_PREFIX + disputeId))
-        : null;
-      disputeStore = new DisputeStore(
-        this.store,
-        disputeId,
-        manifest,
-        this.pages.get(disputeId) ?? new Set(),
-      );
-      this.disputeStores.set(disputeId, disputeStore);
-    }
-    return disputeStore;
+    const opened = this.disputeStores.get(disputeId);
+    if (opened) return opened;
+    const stored = await this.store.read(manifestKey(disputeId));
+    const store = new DisputeStore(this.store, disputeId, this.partsOf(disputeId));
+    const manifest = stored?.seal === 'broken' ? undefined : decodeManifest(stored);
+    store.manifest = manifest;
+    store.deletedAt = manifest ? undefined : decode('deletedDispute', stored)?.deletedAt;
+
+    const isDamaged = manifest
+      ? stored?.seal === 'none' && listsWrongPages(store, manifest)
+      : !store.deletedAt && (stored !== null || this.partsOf(disputeId).size > 0);
+    if (isDamaged) return this.rebuild(disputeId, stored?.text);
+    this.disputeStores.set(disputeId, store);
+    return store;
   }
 
-  async list(): Promise<{ disputeStores: DisputeStore[]; unreadable: number }> {
-    let unreadable = 0;
-    for (const disputeId of new Set([...this.manifestIds, ...this.pages.keys()])) {
-      await this.disputeStore(disputeId).catch((error: unknown) => {
-        if (!hasErrorCode(error, 'storeUnreadable')) throw error;
-        unreadable++;
-      });
-    }
-    return { disputeStores: [...this.disputeStores.values()], unreadable };
+  /** Opens a dispute without its key, or with what is left of it. */
+  async rebuild(disputeId: string, text?: string): Promise<DisputeStore> {
+    const store = new DisputeStore(this.store, disputeId, this.partsOf(disputeId));
+    store.manifest = await salvage(store, text);
+    this.disputeStores.set(disputeId, store);
+    return store;
+  }
+
+  /** Tries each dispute that has not opened yet. Returns how many still won't. */
+  async openAll(): Promise<number> {
+    for (const id of this.parts.keys()) await this.disputeStore(id).catch(skipUnreadable);
+    return this.parts.size - this.disputeStores.size;
+  }
+
+  private partsOf(disputeId: string): Set<string> {
+    let parts = this.parts.get(disputeId);
+    if (!parts) this.parts.set(disputeId, (parts = new Set()));
+    return parts;
   }
 }
