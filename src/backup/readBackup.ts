@@ -1,22 +1,29 @@
 import { z } from 'zod';
 import type { PickedFile } from '@/device/files';
 import { withErrorCode } from '@/domain/appError';
-import { disputeSchema } from '@/domain/dispute';
-import { eventSchema } from '@/domain/event';
 import { timestampSchema } from '@/domain/localTime';
-import { stepSchema } from '@/domain/step';
+import { hasRealYear } from '@/domain/record';
 import { inBatches, pacer, type Job } from '@/lib/job';
-import { byteLength, parseJson } from '@/lib/json';
+import { byteLength, hasMoreThan, parseJson } from '@/lib/json';
 import { FORMAT_VERSION, migrate } from '@/storage/migrations';
-import { BACKUP_FORMAT, MAX_BACKUP_BYTES, portableSettingsSchema, type Backup } from './format';
-import { InvalidBackupError, type InvalidField, type RecordKind } from './invalidBackup';
+import {
+  BACKUP_FORMAT,
+  MAX_BACKUP_BYTES,
+  portableSettingsSchema,
+  type Backup,
+  type RecordKind,
+} from './format';
+import { incomingSchemas } from './incomingRecords';
+import { InvalidBackupError, type InvalidField } from './invalidBackup';
 
 const BOM_BYTES = 3;
+/** More than a real backup of the largest size has. Parsing many more would run out of memory. */
+const MAX_PARTS = { containers: 400_000, commas: 2_800_000 };
 
 const labelSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number().catch(0) });
 const envelopeSchema = z.object({
   version: z.literal(FORMAT_VERSION),
-  exportedAt: timestampSchema,
+  exportedAt: timestampSchema.refine(hasRealYear, 'unrealYear'),
   disputes: z.array(z.unknown()),
   events: z.array(z.unknown()),
   steps: z.array(z.unknown()).nullish(),
@@ -33,6 +40,7 @@ function openEnvelope(fileText: string, size: number): z.infer<typeof envelopeSc
   // This also drops a byte-order mark.
   const text = fileText.trim();
   if (text === '') throw new InvalidBackupError('empty');
+  if (hasMoreThan(text, MAX_PARTS)) throw new InvalidBackupError('tooManyEntries');
   const value = parseJson(text);
   const label = labelSchema.safeParse(value).data;
   if (!label) {
@@ -51,7 +59,7 @@ function openEnvelope(fileText: string, size: number): z.infer<typeof envelopeSc
   return check(envelopeSchema, migrate(value));
 }
 
-/** Checks the whole file. Rejects with a `InvalidBackupError` that names the first thing wrong. */
+/** Checks the whole file. Rejects with an `InvalidBackupError` that names the first thing wrong. */
 export async function readBackup(
   file: Omit<PickedFile, 'release'>,
   job: Job = {},
@@ -72,9 +80,9 @@ export async function readBackup(
 
   const backup: Backup = {
     exportedAt: envelope.exportedAt,
-    disputes: await checkAll('disputes', disputeSchema),
-    events: await checkAll('events', eventSchema),
-    steps: await checkAll('steps', stepSchema),
+    disputes: await checkAll('disputes', incomingSchemas.disputes),
+    events: await checkAll('events', incomingSchemas.events),
+    steps: await checkAll('steps', incomingSchemas.steps),
     settings: envelope.settings ?? portableSettingsSchema.parse({}),
   };
 

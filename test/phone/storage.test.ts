@@ -1,8 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage/jest/async-storage-mock';
+import { Paths } from 'expo-file-system';
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { manyEvents } from '../support/builders';
-import { storeWith } from '../support/phoneStore';
+import { spareStore } from '@/device/phone/spareStore';
+import { createKeyValueRepository } from '@/storage/keyValue/keyValueRepository';
+import { aDispute, manyEvents } from '../support/builders';
+import { silenceErrorLog } from '../support/faults';
+import { contentsOf, MANIFEST, SETTINGS, storeWith } from '../support/phoneStore';
 import { filesIn, launch, see, SET_UP, settle, tap, wait } from './support/app';
 import { expoModules, phone } from './support/natives';
+
+silenceErrorLog();
+
+async function deleteAll() {
+  await tap('Delete all data');
+  fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'DELETE');
+  await tap('Delete');
+}
 
 test('a backup counts only once it reaches the share sheet, and Delete all removes its file', async () => {
   await launch({ url: '/settings' });
@@ -17,9 +30,7 @@ test('a backup counts only once it reaches the share sheet, and Delete all remov
   await tap('I didn’t save it');
   see('No backup made yet');
 
-  await tap('Delete all data');
-  fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'DELETE');
-  await tap('Delete');
+  await deleteAll();
   see('I understand');
   expect(filesIn()).toEqual([]);
 });
@@ -28,6 +39,19 @@ test('temporary files go at the next launch', async () => {
   await expoModules.ExpoPrint.printToFileAsync({ html: 'old' });
   await launch();
   expect(filesIn()).toEqual([]);
+});
+
+test('the files of the spare copy outlast AsyncStorage, and go with Delete all', async () => {
+  jest.useRealTimers();
+  const open = () => createKeyValueRepository(AsyncStorage, spareStore);
+  const dispute = aDispute({ id: '../윗집 %2F.002f' });
+  const events = manyEvents(300, () => ({ disputeId: dispute.id, memo: '쿵 😡' }));
+  await open().saveDispute(dispute);
+  await open().saveEvents(dispute.id, events);
+  await AsyncStorage.clear();
+  expect(await contentsOf(open())).toMatchObject({ disputes: [dispute], events });
+  await open().deleteAll();
+  expect(filesIn(Paths.document)).toEqual([]);
 });
 
 describe('on a store that fails', () => {
@@ -40,8 +64,8 @@ describe('on a store that fails', () => {
 
   test('Timeline and Report say how many records can’t be read, and recording goes on', async () => {
     const [key] = store.pageKeys();
-    const lost = JSON.parse(store.values.get(key)).events.length;
-    store.values.set(key, '[{"id');
+    const lost = store.eventsUnder(key).length;
+    store.damage(key, () => '[{"id');
     await launch({ repository: store.launch() });
     await tap('Just heard it');
     see('Today: 1');
@@ -62,8 +86,43 @@ describe('on a store that fails', () => {
     see('Start measuring');
   });
 
+  test('settings that never read can be reset, and the records are there', async () => {
+    store.failsToRead = (key) => key === SETTINGS;
+    await launch({ repository: store.launch() });
+    await tap('Retry');
+    await tap('Reset settings');
+    see('Start measuring');
+    see('My private name');
+  });
+
+  test('Delete all that fails part-way says that data remains, and then finishes', async () => {
+    await launch({ repository: store.launch(), url: '/settings' });
+    store.failsToWrite = (key) => key === MANIFEST;
+    await deleteAll();
+    see('Deleting didn’t finish');
+    see(/Some of your data is still on this phone/);
+    store.failsToWrite = () => false;
+    await tap('Retry');
+    see('I understand');
+    expect(store.allText()).toBe('');
+  });
+
+  test('a backup says what it will lack before it is shared, and so does its name', async () => {
+    await store.launch().saveDispute(aDispute({ id: 'other' }));
+    const [key] = store.pageKeys();
+    store.failsToRead = (asked) => asked === key || asked.endsWith(':other');
+    await launch({ repository: store.launch(), url: '/settings' });
+    await tap('Save a backup');
+    see(
+      `${store.eventsUnder(key).length} records can’t be read and will be left out. 1 dispute can’t be read and will be left out, with all its records.`,
+    );
+    expect(phone.shares).toEqual([]);
+    await tap('Share');
+    expect(filesIn()).toEqual(['noise-log-backup_2026-03-18_incomplete.json']);
+  });
+
   test('a newer store asks for an update', async () => {
-    store.values.set('noiselog:settings', '{"version":99}');
+    store.damage(SETTINGS, () => '{"version":99}');
     await launch({ repository: store.launch() });
     see(/Update the app/);
   });

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { describeInvalidBackup, InvalidBackupError } from '@/backup/invalidBackup';
-import { tallyOf, type RestorePlan } from '@/backup/restore';
 import { useRestoreFlow } from '@/hooks/backup/useRestoreFlow';
 import { useWording } from '@/hooks/useWording';
 import { describeError } from '@/i18n/errors';
@@ -8,39 +7,16 @@ import { useIsMeasuring } from '@/stores/capture.store';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
-import { Row } from '../ui/Layout';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
-
-function PlanSummary({ plan }: { plan: RestorePlan }): ReactNode {
-  const { t, dateTime } = useWording();
-  const tallies = (['disputes', 'events', 'steps'] as const).map((kind) => ({
-    kind,
-    ...tallyOf(plan, kind),
-  }));
-  const hasChanges = tallies.some(({ added, updated }) => added + updated > 0);
-  return (
-    <>
-      {tallies.map(({ kind, added, updated }) => (
-        <Row key={kind} wrap accessible>
-          <Text variant="strong" fill>
-            {t(`restore.kinds.${kind}`)}
-          </Text>
-          <Text variant="note">{t('restore.tally', { added, updated })}</Text>
-        </Row>
-      ))}
-      <Text variant="note" color="secondary">
-        {hasChanges ? t('restore.from', { at: dateTime(plan.exportedAt) }) : t('restore.nothing')}
-      </Text>
-    </>
-  );
-}
+import { RestoreReview } from './RestoreReview';
 
 export function RestoreButton({ onRestored }: { onRestored?: () => void }): ReactNode {
   const words = useWording();
   const { t } = words;
   const isMeasuring = useIsMeasuring();
-  const { progress, error, plan, choose, restore, close } = useRestoreFlow(onRestored);
+  const flow = useRestoreFlow(onRestored);
+  const { progress, error, plan, chosen, offered, close } = flow;
   const cancel = { title: t('action.cancel'), variant: 'secondary', onPress: close } as const;
 
   function dialog(): ReactNode {
@@ -71,14 +47,29 @@ export function RestoreButton({ onRestored }: { onRestored?: () => void }): Reac
         </Dialog>
       );
     }
+    if (offered) {
+      return (
+        <Dialog
+          title={t('restore.done')}
+          onDismiss={close}
+          actions={[
+            { title: t('restore.stay'), variant: 'secondary', onPress: close },
+            { title: t('restore.switch'), onPress: () => flow.switchTo(offered) },
+          ]}
+        >
+          <Text color="secondary">{t('restore.switchHelp', { name: offered.name })}</Text>
+        </Dialog>
+      );
+    }
     return (
-      plan && (
+      plan &&
+      chosen && (
         <Dialog
           title={t('restore.review')}
           onDismiss={close}
-          actions={[cancel, { title: t('restore.confirm'), onPress: () => restore(plan) }]}
+          actions={[cancel, { title: t('restore.confirm'), onPress: () => flow.restore(chosen) }]}
         >
-          <PlanSummary plan={plan} />
+          <RestoreReview plan={plan} chosen={chosen} onChoose={flow.choose} />
         </Dialog>
       )
     );
@@ -91,7 +82,7 @@ export function RestoreButton({ onRestored }: { onRestored?: () => void }): Reac
         variant="secondary"
         icon="download-outline"
         disabled={isMeasuring}
-        onPress={choose}
+        onPress={flow.pickFile}
       />
       {dialog()}
     </>

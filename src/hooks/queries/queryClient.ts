@@ -7,6 +7,7 @@ export type LogSpan = 'today' | 'month' | 'whole';
 export const keys = {
   settings: ['settings'],
   disputes: ['disputes'],
+  backup: ['backup'],
   microphone: ['microphone'],
   inDispute: (id: string): QueryKey => ['dispute', id],
   steps: (id: string): QueryKey => ['dispute', id, 'steps'],
@@ -39,6 +40,8 @@ export function patchCache<T>(
   queryKey: QueryKey,
   change: (data: T) => T,
 ): void {
+  // Any change to a record changes what the last backup lacks.
+  void client.invalidateQueries({ queryKey: keys.backup });
   for (const query of client.getQueryCache().findAll({ queryKey })) {
     const apply = (): void =>
       void client.setQueryData<T>(query.queryKey, (data) => data && change(data));

@@ -1,123 +1,205 @@
 import { revised } from '@/domain/record';
-import { aDispute, anEvent, DISPUTE_ID, manyEvents } from '../../support/builders';
-import { contentsOf, storeWith } from '../../support/phoneStore';
+import { aBackup, aDispute, anEvent, aStep, DISPUTE_ID, manyEvents } from '../../support/builders';
+import { silenceErrorLog } from '../../support/faults';
+import { contentsOf, COPIES, MANIFEST, SETTINGS, storeWith } from '../../support/phoneStore';
+import { restore } from '../../support/transfer';
 
-const MANIFEST = `noiselog:dispute:${DISPUTE_ID}`;
+silenceErrorLog();
+
 const events = manyEvents(1500);
+const steps = [aStep()];
+const whole = { disputes: [aDispute()], events, steps, unreadable: 0 };
+const fileWith = (some) => JSON.stringify(aBackup({ events: some, steps }));
+const changing = (change) => (store, key, copies?) => store.damage(key, change, copies);
+const LOSSES = {
+  'cut off': changing((text) => text.slice(0, 30)),
+  'not ours': changing(() => '{}'),
+  missing: changing(() => undefined),
+  unreadable: (store, key, copies: readonly string[] = COPIES) =>
+    (store.failsToRead = (asked, copy) => asked === key && copies.includes(copy)),
+};
 const DAMAGE = {
-  'cut off': (store, key) => store.values.set(key, store.values.get(key).slice(0, 999)),
-  'not a list': (store, key) => store.values.set(key, '{}'),
-  missing: (store, key) => store.values.delete(key),
-  unreadable: (store, key) => (store.failsToRead = (asked) => asked === key),
+  ...LOSSES,
+  'valid JSON with one digit changed': changing((text) => text.replace(/(:1|"11)0/, '$17')),
+  'changed in its seal': changing((text) => text.replace('seal', 'seat')),
 };
 
-test.each(Object.keys(DAMAGE))(
-  'a page that is %s costs only that page, and is left as it is',
-  async (kind) => {
-    const store = await storeWith(events);
-    const key = store.pageKeys()[1];
-    const lost = JSON.parse(store.values.get(key)).events.length;
-    DAMAGE[kind](store, key);
-    const damaged = store.values.get(key);
+describe.each(COPIES)('damage to the %s copy alone', (copy) => {
+  test('when it comes back empty, everything is there, and it is filled again', async () => {
+    const store = await storeWith(events, steps);
+    await store.launch().saveSettings({ reporterLabel: '1103' });
+    store[copy].clear();
+    expect(await contentsOf(store.launch())).toEqual(whole);
+    await store.launch().maintain('quick');
+    store[COPIES.find((other) => other !== copy)].clear();
+    expect(await contentsOf(store.launch())).toEqual(whole);
+    expect((await store.launch().loadSettings()).reporterLabel).toBe('1103');
+  });
 
-    const repository = store.launch();
-    await repository.saveEvent(anEvent({ startedAt: events[450].startedAt }));
-    await repository.saveEvents(DISPUTE_ID, [revised(events[0], { type: 'pet' })]);
-    await repository.deleteEvents(DISPUTE_ID, [events[1]]);
+  test.each(Object.keys(DAMAGE))(
+    'a value that is %s loses nothing, and is repaired',
+    async (kind) => {
+      const store = await storeWith(events, steps);
+      await store.launch().saveSettings({ reporterLabel: '1103' });
+      for (const key of [MANIFEST, SETTINGS, store.pageKeys()[1]]) {
+        const good = store[copy].get(key);
+        DAMAGE[kind](store, key, [copy]);
+        const repository = store.launch();
+        expect(await contentsOf(repository)).toEqual(whole);
+        expect((await repository.loadSettings()).reporterLabel).toBe('1103');
+        await repository.maintain('full');
+        expect(store[copy].get(key)).toBe(good);
+      }
+    },
+  );
 
-    const log = await store.launch().listEvents(DISPUTE_ID);
-    expect(log.unreadable).toBe(lost);
-    expect(log.events).toHaveLength(1500 - lost);
-    expect(log.events[0].type).toBe('pet');
-    expect(store.values.get(key)).toBe(damaged);
-  },
-);
-
-test('a delete is not acknowledged while its page can’t be read', async () => {
-  const store = await storeWith(events);
-  DAMAGE.unreadable(store, store.pageKeys()[0]);
-  await expect(store.launch().deleteEvents(DISPUTE_ID, [events[0]])).rejects.toMatchObject({
-    code: 'storeUnreadable',
+  test('when it falls back to an earlier state, no delete or edit is undone', async () => {
+    const store = await storeWith(events, steps);
+    const earlier = new Map(store[copy]);
+    await store.launch().deleteEvents(DISPUTE_ID, [events[0]]);
+    await store.launch().saveEvent(revised(events[1], { memo: 'later' }));
+    earlier.forEach((value, key) => store[copy].set(key, value));
+    expect((await contentsOf(store.launch())).events[0].memo).toBe('later');
   });
 });
 
-test('an invalid entry costs only itself, and outlives a rewrite of its page', async () => {
-  const store = await storeWith(events);
-  for (const key of [MANIFEST, store.pageKeys()[0]]) {
-    store.values.set(key, store.values.get(key).replace('"durationSec":10', '"durationSec":"odd"'));
-  }
+describe.each(Object.keys(LOSSES))('with both copies %s', (kind) => {
+  test('a page costs only its events, and the count stays true through restores', async () => {
+    const store = await storeWith(events, steps);
+    const key = store.pageKeys()[1];
+    const lost = store.eventsUnder(key);
+    DAMAGE[kind](store, key);
+    const counts = async () => {
+      await Promise.allSettled([store.launch().maintain('full')]);
+      const log = await store.launch().listEvents(DISPUTE_ID);
+      return [log.events.length, log.unreadable];
+    };
+    await store.launch().saveEvent(anEvent({ startedAt: lost[9].startedAt }));
+    await store.launch().deleteEvents(DISPUTE_ID, [events[1]]);
+    expect(await counts()).toEqual([1500 - lost.length, lost.length]);
+
+    await restore(store.launch(), fileWith(lost.map(({ startedAt }) => anEvent({ startedAt }))));
+    expect(await counts()).toEqual([1500, lost.length]);
+    await restore(store.launch(), fileWith(lost.slice(1)));
+    expect(await counts()).toEqual([1499 + lost.length, 1]);
+    await restore(store.launch(), fileWith(lost));
+    expect(await counts()).toEqual([1500 + lost.length, 0]);
+    expect(await store.launch().countEvents(DISPUTE_ID)).toBe(1500 + lost.length);
+  });
+
+  test('a dispute’s key costs no page, and a restore repairs the rest', async () => {
+    const newer = events.with(0, revised(events[0], { memo: 'newer than the backup' }));
+    const store = await storeWith(newer, steps);
+    const paged = newer.slice(0, -store.eventsUnder(MANIFEST).length);
+    DAMAGE[kind](store, MANIFEST);
+    await Promise.allSettled([store.launch().maintain('full')]);
+    const repository = store.launch();
+    if (kind !== 'unreadable') {
+      expect((await repository.listDisputes()).salvagedIds).toEqual([DISPUTE_ID]);
+      expect((await contentsOf(repository)).events).toEqual(paged);
+    }
+
+    await restore(repository, fileWith(events));
+    store.failsToRead = () => false;
+    expect(await contentsOf(store.launch())).toEqual({ ...whole, events: newer });
+    expect((await store.launch().listDisputes()).salvagedIds).toEqual([]);
+  });
+});
+
+test.each([
+  ['a field’s name', '"pages"', '"pagez"'],
+  ['a page’s serial', '"serial":2', '"serial":9'],
+  ['a bracket', '"events":[', '"events":x'],
+])('a dispute’s key with %s changed in both copies is salvaged whole', async (_what, from, to) => {
+  const tricky = events.with(-1, { ...events.at(-1), memo: '{"id":"x"} \\" }{' });
+  const store = await storeWith(tricky, steps);
+  store.damage(MANIFEST, (text) => text.replace(from, to));
+  await store.launch().maintain('full');
+  expect(await contentsOf(store.launch())).toEqual({ ...whole, events: tricky });
+});
+
+test('a page that can’t be read for a while keeps its newer memos through a restore, and its deletes hold', async () => {
+  const newer = events.map((event) => revised(event, { memo: 'newer' }));
+  const store = await storeWith(newer, steps);
+  DAMAGE.unreadable(store, store.pageKeys()[0]);
+  await restore(store.launch(), fileWith(events));
+  await store.launch().deleteEvents(DISPUTE_ID, [events[0]]);
+
+  store.failsToRead = () => false;
+  expect(await contentsOf(store.launch())).toEqual({ ...whole, events: newer.slice(1) });
+  await store.launch().maintain('quick');
+  expect(await contentsOf(store.launch())).toEqual({ ...whole, events: newer.slice(1) });
+  expect([MANIFEST, ...store.pageKeys()].flatMap(store.eventsUnder)).toHaveLength(1499);
+});
+
+test('an invalid entry costs only itself, outlives a rewrite of its page, and can be restored', async () => {
+  const store = await storeWith(events, steps);
+  store.damage(store.pageKeys()[0], (text) =>
+    text.replace('"durationSec":10', '"durationSec":"odd"'),
+  );
   await store.launch().deleteEvents(DISPUTE_ID, [events[5]]);
 
   const log = await store.launch().listEvents(DISPUTE_ID);
-  expect([log.events.length, log.unreadable]).toEqual([1497, 2]);
-  expect([...store.values.values()].join().match(/"odd"/g)).toHaveLength(2);
+  expect([log.events.length, log.unreadable]).toEqual([1498, 1]);
+  expect(store.allText()).toContain('"odd"');
+  await restore(store.launch(), fileWith(events));
+  expect(await contentsOf(store.launch())).toEqual({ ...whole, events: events.toSpliced(5, 1) });
 });
 
-test('records that a restore brings back no longer count as unreadable', async () => {
-  const store = await storeWith(events);
-  for (const key of store.pageKeys().slice(1, 3)) DAMAGE['cut off'](store, key);
-  store.values.set(
-    MANIFEST,
-    store.values.get(MANIFEST).replace('"durationSec":10', '"durationSec":0'),
-  );
-
-  await store.launch().saveEvents(
-    DISPUTE_ID,
-    events.filter((_, index) => index !== 450),
-  );
-  expect((await contentsOf(store.launch())).unreadable).toBe(1);
-  await store.launch().saveEvents(DISPUTE_ID, [events[450]]);
-  expect(await contentsOf(store.launch())).toMatchObject({ events, unreadable: 0 });
-});
-
-test.each(['cut off', 'unreadable'])(
-  'a dispute’s key that is %s is counted, and never overwritten',
-  async (kind) => {
-    const store = await storeWith(events);
-    DAMAGE[kind](store, MANIFEST);
-    const before = store.snapshot();
-    const repository = store.launch();
-
-    expect(await repository.listDisputes()).toEqual({ disputes: [], unreadable: 1 });
-    for (const attempt of [
-      () => repository.listEvents(DISPUTE_ID),
-      () => repository.saveEvent(anEvent()),
-      () => repository.saveDispute(aDispute()),
-    ]) {
-      await expect(attempt()).rejects.toMatchObject({ code: 'storeUnreadable' });
-    }
-    expect(store.snapshot()).toEqual(before);
-  },
-);
-
-test('a store that won’t list its keys is not taken for an empty one, and opens on a retry', async () => {
-  const store = await storeWith(events);
+test('a dispute’s key that can’t be read is counted, and left as it is', async () => {
+  const store = await storeWith(events, steps);
+  DAMAGE.unreadable(store, MANIFEST);
   const repository = store.launch();
-  store.failsToRead = () => true;
+  expect(await repository.listDisputes()).toMatchObject({ disputes: [], unreadable: 1 });
+  for (const attempt of [
+    () => repository.listEvents(DISPUTE_ID),
+    () => repository.saveEvent(anEvent()),
+    () => repository.maintain('full'),
+  ]) {
+    await expect(attempt()).rejects.toMatchObject({ code: 'storeUnreadable' });
+  }
+  expect(store.writes).toEqual([]);
+  store.failsToRead = () => false;
+  expect(await contentsOf(repository)).toEqual(whole);
+});
+
+test('a copy that won’t open is not taken for an empty one when the other is empty', async () => {
+  const store = await storeWith(events);
+  store.main.clear();
+  store.failsToRead = (_key, copy) => copy === 'spare';
+  const repository = store.launch();
   await expect(repository.listDisputes()).rejects.toMatchObject({ code: 'storeUnreadable' });
   store.failsToRead = () => false;
   expect((await contentsOf(repository)).events).toEqual(events);
 });
 
-test.each([MANIFEST, 'noiselog:settings'])(
+test.each([MANIFEST, SETTINGS])(
   'a store is left untouched when %s is from a newer version',
   async (key) => {
     const store = await storeWith(events);
-    store.values.set(key, '{"version":99}');
+    store.damage(key, () => '{"version":99}');
     const repository = store.launch();
-    await expect(repository.listDisputes()).rejects.toMatchObject({ code: 'storeNewer' });
-    await expect(repository.saveSettings({ dbOffset: 1 })).rejects.toMatchObject({
-      code: 'storeNewer',
-    });
+    for (const attempt of [
+      repository.listDisputes,
+      () => repository.saveSettings({ dbOffset: 1 }),
+      () => repository.maintain('full'),
+    ]) {
+      await expect(attempt()).rejects.toMatchObject({ code: 'storeNewer' });
+    }
     expect(store.writes).toEqual([]);
   },
 );
 
-test('resetting damaged settings keeps every record', async () => {
-  const store = await storeWith(events);
-  store.values.set('noiselog:settings', '{"vers');
-  const repository = store.launch();
-  await expect(repository.loadSettings()).rejects.toMatchObject({ code: 'settingsDamaged' });
-  await repository.resetSettings();
-  expect((await contentsOf(repository)).events).toEqual(events);
-});
+test.each(['cut off', 'unreadable'])(
+  'settings that are %s can be reset, which keeps every record',
+  async (kind) => {
+    const store = await storeWith(events);
+    await store.launch().saveSettings({ dbOffset: 2 });
+    DAMAGE[kind](store, SETTINGS);
+    const repository = store.launch();
+    await expect(repository.loadSettings()).rejects.toMatchObject({ code: 'settingsDamaged' });
+    await repository.resetSettings();
+    expect((await repository.loadSettings()).dbOffset).toBe(0);
+    expect((await contentsOf(repository)).events).toEqual(events);
+  },
+);
