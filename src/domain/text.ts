@@ -15,8 +15,8 @@ export function limitedText(max: number): z.ZodString {
     z
       .string()
       .overwrite(cleanText)
-      // UTF-16 length is never below the code point count, and is free to read.
-      .refine((text) => text.length <= max || textLength(text) <= max, {
+      // A code point is one or two UTF-16 units, so only lengths in between need counting.
+      .refine((text) => text.length <= max || (text.length <= 2 * max && textLength(text) <= max), {
         error: 'tooLong',
         params: { max },
       })
@@ -31,15 +31,29 @@ export function optionalText(max: number): z.ZodType<string | null, string | nul
     .default(null);
 }
 
-/** Reads "−3", "+ 3", "３", "2,5" or "1,200" as people mean them. NaN for anything else. */
+const DIGIT = /\p{Nd}/u;
+
+/** Unicode lays out each script's digits from zero to nine in a row. */
+function valueOfDigit(digit: string): string {
+  const code = digit.codePointAt(0) ?? 0;
+  let below = 0;
+  while (DIGIT.test(String.fromCodePoint(code - below - 1))) below++;
+  return String(below % 10);
+}
+
+/** Writes the digits of any script, such as "３", "۵" and "३", as 0 to 9. */
+export const withPlainDigits = (text: string): string =>
+  text.replace(/(?![0-9])\p{Nd}/gu, valueOfDigit);
+
+/** Reads "−3", "+ 3", "۵", "2,5" or "1,200" as people mean them. NaN for anything else. */
 export function readTypedNumber(text: string): number {
-  const plain = text
-    .normalize('NFKC')
+  const plain = withPlainDigits(text.normalize('NFKC'))
     .trim()
     .replace(/^[−‐-―]/, '-')
     .replace(/^([+-])\s+/, '$1')
-    .replace(/,(?=\d{3}(\D|$))/g, '')
-    .replace(',', '.');
+    // Commas group thousands only after one to three digits that do not begin with a zero.
+    .replace(/^[+-]?[1-9]\d{0,2}([,٬]\d{3})+(?=[.٫]|$)/, (grouped) => grouped.replace(/[,٬]/g, ''))
+    .replace(/[,٫]/, '.');
   // Adding zero turns "-0" into 0.
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) + 0 : NaN;
 }

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { disputeFieldsSchema } from '@/domain/dispute';
+import { disputeSchema } from '@/domain/dispute';
 import { detailsSchema } from '@/domain/event';
 import { cleanText, readTypedNumber } from '@/domain/text';
 
-const name = disputeFieldsSchema.shape.name;
+const name = disputeSchema.shape.name;
 
 describe('text limits', () => {
   test('59 characters and a decomposed 층 make a whole 60-character name', () => {
@@ -44,11 +44,31 @@ describe('typed numbers', () => {
     ['１２．５', 12.5],
     ['2,5', 2.5],
     ['1,200', 1200],
+    ['1,200,000.5', 1200000.5],
+    ['0,250', 0.25],
+    ['-0,250', -0.25],
+    [',250', 0.25],
+    ['1200,250', 1200.25],
+    ['۵', 5],
+    ['३', 3],
+    ['٢٫٥', 2.5],
+    ['๑๐', 10],
     ['.5', 0.5],
     ['-0', 0],
   ])('%j is %d', (typed, value) => expect(readTypedNumber(typed)).toBe(value));
 
-  test.each(['', '-', 'abc', '1e3', '0x10', '1.2.3', '1 2', '--3'])('%j is no number', (typed) =>
-    expect(readTypedNumber(typed)).toBeNaN(),
+  test('a number in the digits of any script is the same number', () => {
+    const written = Intl.supportedValuesOf('numberingSystem')
+      .map((numberingSystem) =>
+        (9876543210).toLocaleString('en', { numberingSystem, useGrouping: false }),
+      )
+      .filter((digits) => /^\p{Nd}+$/u.test(digits));
+    expect(written.length).toBeGreaterThan(50);
+    expect(new Set(written.map(readTypedNumber))).toEqual(new Set([9876543210]));
+  });
+
+  test.each(['', '-', 'abc', '1e3', '0x10', '1.2.3', '1 2', '--3', '1,2,3', '1.200,5'])(
+    '%j is no number',
+    (typed) => expect(readTypedNumber(typed)).toBeNaN(),
   );
 });
