@@ -1,7 +1,12 @@
-const LIKE_FORMULA = /^[=+\-@＝＋－＠]/;
-/** What a spreadsheet would turn into a number, date, time or truth value: "0101", "3/4". */
-const LIKE_VALUE = /^(?=.*\d)([\d\s.,:/%$₩()e+년월일시분초-]|오전|오후|[ap]m)+$|^(true|false)$/i;
+/** A word joiner. It has no width, and no spreadsheet reads past it for a formula or a value. */
+const TEXT_MARK = '\u2060';
+
+/** Apart from true and false, every formula and value has a digit or begins with a sign. */
+const PLAIN_WORDS = /^(?!(?:true|false|참|거짓)$)\p{L}\P{N}*$/iu;
 
 /** A cell that a spreadsheet keeps as the text that was typed. */
 export const asText = (memo: string): string =>
-  LIKE_FORMULA.test(memo) || LIKE_VALUE.test(memo) ? `'${memo}` : memo;
+  memo === '' || PLAIN_WORDS.test(memo) ? memo : TEXT_MARK + memo;
+
+export const withoutTextMark = (cell: string): string =>
+  cell.startsWith(TEXT_MARK) ? cell.slice(TEXT_MARK.length) : cell;
