@@ -115,7 +115,7 @@ export class LogChange {
   /** A page is written under half full only if no other has room, so small ones never pile up. */
   private async mergeSmallPages(): Promise<void> {
     const small = this.manifest.pages.filter(({ stale, count }) => !stale && mayHaveRoom(count));
-    for (const page of small.sort((a, b) => a.count - b.count)) {
+    for (const page of small.reverse()) {
       if (fillsHalfPage(this.unpaged)) return;
       const events = await this.store.readPage(page);
       if (events && events.valid.length >= page.count) this.unlist(page, events);

@@ -3,9 +3,9 @@ import type { NoiseEvent } from '@/domain/event';
 /** Far below the 2 MB that Android can read back. */
 const PAGE_LIMIT = 128 * 1024;
 /** The dispute's key is rewritten on every save and read at every launch, so it holds less. */
-const MANIFEST_LIMIT = 56 * 1024;
-/** What stays in a full one, for the first screen. */
-const MANIFEST_KEEP = 24 * 1024;
+const MANIFEST_LIMIT = 40 * 1024;
+/** What stays in a full one: a busy day or two, so that the first screen seldom needs a page. */
+const MANIFEST_KEEP = 30 * 1024;
 const BYTES_WITHOUT_MEMO = 450;
 
 /** An estimate, which saves encoding each event twice. */
