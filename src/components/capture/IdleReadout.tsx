@@ -6,7 +6,7 @@ import { useLatestEpisode } from '@/hooks/queries/useLatestEpisode';
 import { useThisHour } from '@/hooks/useToday';
 import { useWording } from '@/hooks/useWording';
 import type { Wording } from '@/i18n/wording';
-import { capture, useCaptureStore } from '@/stores/capture.store';
+import { capture, useCaptureStore, useOpenDraft } from '@/stores/capture.store';
 import { EpisodeSheet } from '../timeline/EpisodeSheet';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -43,6 +43,9 @@ export function IdleReadout({ disputeId }: { disputeId: string }): ReactNode {
     last?.kind === 'limit' && last.disputeId !== disputeId ? null : last,
   );
   const [isDetailing, setDetailing] = useState(false);
+
+  // The sheet says all this itself.
+  if (useOpenDraft()) return null;
 
   const isAlone = episode?.events.length === 1;
   const lacksDetails = receipt || episode?.events.some(({ type }) => type === null);

@@ -30,15 +30,14 @@ function PeakSoFar(): ReactNode {
   );
 }
 
-function LimitWarning(): ReactNode {
+function TraceOrLimit(): ReactNode {
   const { t, duration } = useWording();
   const leftSec = Math.max(0, MAX_MEASURED_SEC - useElapsedSeconds());
+  if (leftSec > WARNING_SEC) return <LevelTrace />;
   return (
-    leftSec <= WARNING_SEC && (
-      <Text variant="label" color="amber" tabular centered>
-        {t('record.limitNear', { left: duration(leftSec) })}
-      </Text>
-    )
+    <Text variant="strong" color="amber" tabular centered>
+      {t('record.limitNear', { left: duration(leftSec) })}
+    </Text>
   );
 }
 
@@ -57,8 +56,7 @@ export function MeasuringReadout(): ReactNode {
           <LiveLevel variant="title" />
         </Row>
       )}
-      <LimitWarning />
-      <LevelTrace />
+      <TraceOrLimit />
       <PeakSoFar />
     </>
   );

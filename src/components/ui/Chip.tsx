@@ -55,7 +55,8 @@ export function Chip({
       <Text
         variant={isTile ? 'caption' : 'label'}
         color={selected ? 'onAccent' : 'text'}
-        numberOfLines={1}
+        numberOfLines={isTile ? 2 : 1}
+        centered={isTile}
         style={styles.label}
       >
         {label}
@@ -102,6 +103,7 @@ const styles = StyleSheet.create({
     flexDirection: 'column',
     flexGrow: 1,
     flexBasis: '21%',
+    alignSelf: 'stretch',
     paddingHorizontal: 0,
     paddingVertical: space.sm,
     borderRadius: radius.card,
