@@ -8,6 +8,7 @@ import { TitleAndDetail } from '../ui/ListItem';
 import { Text } from '../ui/Text';
 
 const STAGES = ['office', 'center', 'visit', 'measurement'] as const;
+const FACTS = ['forms', 'scope', 'others'] as const;
 
 export function ProcessCards(): ReactNode {
   const { t } = useWording();
@@ -26,10 +27,15 @@ export function ProcessCards(): ReactNode {
             />
           </Row>
         ))}
-        <Text variant="caption" color="tertiary">
-          {t('help.notAdvice')}
-        </Text>
       </Card>
+      {FACTS.map((fact) => (
+        <Card key={fact} title={t(`help.facts.${fact}.title`)}>
+          <Text color="secondary">{t(`help.facts.${fact}.text`)}</Text>
+        </Card>
+      ))}
+      <Text variant="caption" color="tertiary">
+        {t('help.notAdvice')}
+      </Text>
     </>
   );
 }
