@@ -4,6 +4,7 @@ import { Root } from '@/Root';
 import type { Services } from '@/services/services';
 import { registerRootComponent } from 'expo';
 import { BrowserDateInput } from './browser/BrowserDateInput';
+import { BrowserPageView } from './browser/BrowserPageView';
 import { files } from './browser/files';
 import { microphone } from './browser/microphone';
 import { printer, sharing } from './browser/printing';
@@ -24,6 +25,7 @@ void openRepository(options.sample).then((repository) => {
     printer,
     sharing,
     DateInput: BrowserDateInput,
+    PageView: BrowserPageView,
     meter:
       options.meter === 'microphone'
         ? createPcmMeter(microphone)

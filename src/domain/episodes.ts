@@ -12,6 +12,8 @@ export interface Episode {
   spanSec: number;
   /** The time that its events cover, with overlaps counted once. */
   heardSec: number;
+  /** Any of its events has "Woke me up". */
+  wokeMe: boolean;
 }
 
 const byStart = (a: NoiseEvent, b: NoiseEvent): number =>
@@ -32,11 +34,12 @@ export function episodesOf(events: readonly NoiseEvent[]): Episode[] {
     if (start < lastStart) return episodesOf([...events].sort(byStart));
     lastStart = start;
     if (!episode || start - latestEnd > GAP_MS) {
-      episodes.push((episode = { events: [], spanSec: 0, heardSec: 0 }));
+      episodes.push((episode = { events: [], spanSec: 0, heardSec: 0, wokeMe: false }));
       firstStart = start;
       heardMs = 0;
     }
     episode.events.push(event);
+    if (event.wokeMe) episode.wokeMe = true;
     const end = start + event.durationSec * 1000;
     if (end <= latestEnd) continue;
     heardMs += end - (start > latestEnd ? start : latestEnd);

@@ -1,15 +1,16 @@
 import type { Day } from './days';
-import { NOISE_TYPES, type NoiseType } from './event';
-import { hourOf, weekdayOf, type DateKey } from './localTime';
+import type { Episode } from './episodes';
+import { NOISE_TYPES, ROOMS, type NoiseType, type Room } from './event';
+import { hourOf, weekdayOf } from './localTime';
 import { MAX_DB } from './loudness';
 import { isNightHour, patternOf, sumOf, type Pattern } from './pattern';
 import { lengthInDays, type Period } from './period';
 
 const SATURDAY = 5;
-const DAY_MS = 86_400_000;
+const DAY_SEC = 86_400;
 
-export interface TypeCount {
-  type: NoiseType | null;
+export interface Tally<Key> {
+  key: Key;
   count: number;
 }
 
@@ -24,92 +25,97 @@ export interface Figures {
   /** Seven rows of 24 counts, Monday first. */
   byWeekdayHour: number[][];
   /** Types that occur, most frequent first, then events with no type. */
-  byType: TypeCount[];
-  /** Events that started between 22:00 and 06:00. */
+  byType: Tally<NoiseType | null>[];
+  /** Rooms that occur, most frequent first. */
+  byRoom: Tally<Room>[];
+  /** The calibrations other than zero that levels were taken with, lowest first. */
+  dbOffsets: number[];
+  /** Events that started between 22:00 and 06:00, and how many dates they started on. */
   nightCount: number;
-  nightsAffected: number;
-  nightsWoken: number;
+  nightDays: number;
+  episodeCount: number;
+  longestEpisode: Episode | null;
+  /** Episodes with a "Woke me up". */
+  timesWoken: number;
   pattern: Pattern | null;
 }
 
 const zeros = (length: number): number[] => new Array<number>(length).fill(0);
+const IS_NIGHT = zeros(24).map((_, hour) => isNightHour(hour));
 
 /** From how often each tenth of a dB occurs, which needs no sort and rounds 60.15 up. */
 function medianOf(byTenth: readonly number[]): number | null {
-  const total = sumOf(byTenth);
-  if (total === 0) return null;
+  const middle = (sumOf(byTenth) - 1) / 2;
+  if (middle < 0) return null;
   const atRank = (rank: number): number => byTenth.findIndex((count) => (rank -= count) < 0);
-  return Math.round((atRank((total - 1) >> 1) + atRank(total >> 1)) / 2) / 10;
+  return Math.round((atRank(Math.floor(middle)) + atRank(Math.ceil(middle))) / 2) / 10;
 }
 
-type TypeTally = Partial<Record<NoiseType | 'none', number>>;
+type Counts<Key extends string> = Partial<Record<Key, number>>;
 
-function rankTypes(counts: TypeTally): TypeCount[] {
-  const counted = (type: NoiseType | null): TypeCount => ({
-    type,
-    count: counts[type ?? 'none'] ?? 0,
-  });
-  return [...NOISE_TYPES.map(counted).sort((a, b) => b.count - a.count), counted(null)].filter(
-    ({ count }) => count > 0,
-  );
-}
+const ranked = <Key extends string>(keys: readonly Key[], counts: Counts<Key>): Tally<Key>[] =>
+  keys
+    .map((key) => ({ key, count: counts[key] ?? 0 }))
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => b.count - a.count);
 
-/** One bit for each hour of a date. */
-type HourSet = number;
+/** Overlaps count once. A long event can run on past the last day, so the days bound the total. */
+export const totalSecOf = (episodes: readonly Episode[], days: number): number =>
+  Math.min(sumOf(episodes.map(({ heardSec }) => heardSec)), days * DAY_SEC);
 
-const hoursWhere = (test: (hour: number) => boolean): HourSet =>
-  sumOf(zeros(24).map((_, hour) => (test(hour) ? 1 << hour : 0)));
-const NIGHT = hoursWhere(isNightHour);
-const MORNING = hoursWhere((hour) => hour < 12);
-
-/** A night runs from noon to noon, so 23:00 and the 02:00 after it are one night. */
-function addNights(nights: Set<number>, date: DateKey, hours: HourSet): void {
-  const day = Date.parse(date) / DAY_MS;
-  if (hours & MORNING) nights.add(day - 1);
-  if (hours & ~MORNING) nights.add(day);
-}
-
-export function figuresOf(days: readonly Day[], period: Period): Figures {
+/** `days` and `episodes` hold the same events. */
+export function figuresOf(
+  days: readonly Day[],
+  episodes: readonly Episode[],
+  period: Period,
+): Figures {
   const byWeekdayHour = Array.from({ length: 7 }, () => zeros(24));
   const peaksByTenth = zeros(MAX_DB * 10 + 1);
-  const types: TypeTally = {};
-  const nightsAffected = new Set<number>();
-  const nightsWoken = new Set<number>();
-  let totalSec = 0;
+  const types: Counts<NoiseType> = {};
+  const rooms: Counts<Room> = {};
+  const dbOffsets = new Set<number>();
+  let untyped = 0;
+  let nightDays = 0;
 
   for (const { date, events } of days) {
     const hours = byWeekdayHour[weekdayOf(date)];
-    let heard: HourSet = 0;
-    let woken: HourSet = 0;
+    let hasNight = false;
     // Indexed, since an iterator costs as much as the rest of this loop without a JIT.
     for (let index = 0; index < events.length; index++) {
-      const { startedAt, durationSec, type, peakDb, wokeMe } = events[index];
+      const { startedAt, type, room, peakDb, dbOffset } = events[index];
       const hour = hourOf(startedAt);
-      const kind = type ?? 'none';
       hours[hour]++;
-      totalSec += durationSec;
-      types[kind] = (types[kind] ?? 0) + 1;
-      if (peakDb !== null) peaksByTenth[(peakDb * 10 + 0.5) | 0]++;
-      heard |= 1 << hour;
-      if (wokeMe) woken |= 1 << hour;
+      hasNight ||= IS_NIGHT[hour];
+      if (type) types[type] = (types[type] ?? 0) + 1;
+      else untyped++;
+      if (room) rooms[room] = (rooms[room] ?? 0) + 1;
+      if (peakDb !== null) peaksByTenth[Math.round(peakDb * 10)]++;
+      if (dbOffset) dbOffsets.add(dbOffset);
     }
-    addNights(nightsAffected, date, heard & NIGHT);
-    addNights(nightsWoken, date, woken);
+    if (hasNight) nightDays++;
   }
 
   const byHour = zeros(24).map((_, hour) => sumOf(byWeekdayHour.map((hours) => hours[hour])));
+  const daysInPeriod = lengthInDays(period);
   return {
     count: sumOf(byHour),
     daysWithRecords: days.length,
-    daysInPeriod: lengthInDays(period),
-    totalSec,
+    daysInPeriod,
+    totalSec: totalSecOf(episodes, daysInPeriod),
     medianPeakDb: medianOf(peaksByTenth),
     byHour,
     byWeekdayHour,
-    byType: rankTypes(types),
-    nightCount: sumOf(byHour.filter((_, hour) => isNightHour(hour))),
-    nightsAffected: nightsAffected.size,
-    nightsWoken: nightsWoken.size,
+    byType: [...ranked(NOISE_TYPES, types), ...(untyped ? [{ key: null, count: untyped }] : [])],
+    byRoom: ranked(ROOMS, rooms),
+    dbOffsets: [...dbOffsets].sort((a, b) => a - b),
+    nightCount: sumOf(byHour.filter((_, hour) => IS_NIGHT[hour])),
+    nightDays,
+    episodeCount: episodes.length,
+    longestEpisode: episodes.reduce<Episode | null>(
+      (longest, episode) => (longest && longest.spanSec >= episode.spanSec ? longest : episode),
+      null,
+    ),
+    timesWoken: episodes.filter(({ wokeMe }) => wokeMe).length,
     pattern: patternOf(byHour, sumOf(byWeekdayHour.slice(SATURDAY).flat())),
   };
 }

@@ -1,3 +1,4 @@
+import type { Dispute } from './dispute';
 import type { NoiseEvent } from './event';
 import { dateOf, daysBetween, shiftDate, type DateKey } from './localTime';
 import type { Step } from './step';
@@ -21,32 +22,47 @@ export const DEFAULT_PERIOD: PeriodChoice = { kind: 'days', days: 30 };
 
 export interface PeriodContext {
   today: DateKey;
-  startDate: DateKey;
-  /** The whole log, in order. */
-  events: readonly NoiseEvent[];
+  dispute: Pick<Dispute, 'startDate' | 'status'>;
+  /** In order. With `since`, there are older events that have not been read yet. */
+  log: { events: readonly NoiseEvent[]; since: DateKey | null };
+  /** In order. */
   steps: readonly Step[];
 }
 
+export const earlierOf = (a: DateKey, b: DateKey = a): DateKey => (b < a ? b : a);
+export const laterOf = (a: DateKey, b: DateKey = a): DateKey => (b > a ? b : a);
+
+/** The dates that both periods hold. With none, its ends are out of order. */
+export const overlapOf = (a: Period, b: Period): Period => ({
+  from: laterOf(a.from, b.from),
+  to: earlierOf(a.to, b.to),
+});
+
+/** Days before the dispute began, or still to come, would read as quiet days, so none are added. */
 export function resolvePeriod(choice: PeriodChoice, context: PeriodContext): Period {
-  const { today, startDate, events, steps } = context;
+  const { today, dispute, log, steps } = context;
+  const [firstEvent, lastEvent] = [log.events.at(0), log.events.at(-1)].map(
+    (event) => event && dateOf(event.startedAt),
+  );
+  const firstDay = earlierOf(earlierOf(dispute.startDate, today), firstEvent);
+  const lastDay = laterOf(today, lastEvent);
+  const lastRecord = laterOf(laterOf(firstDay, lastEvent), steps.at(-1)?.date);
+  const disputeEnd = dispute.status === 'closed' ? earlierOf(lastRecord, lastDay) : lastDay;
+  const startingAt = (date: DateKey): DateKey =>
+    log.since === null ? laterOf(date, firstDay) : date;
+
   switch (choice.kind) {
     case 'days':
-      return { from: shiftDate(today, 1 - choice.days), to: today };
+      return { from: startingAt(shiftDate(today, 1 - choice.days)), to: today };
     case 'custom':
-      return { from: choice.from, to: choice.to };
+      return { from: choice.from, to: earlierOf(choice.to, lastDay) };
     case 'step': {
       const step = steps.find(({ id }) => id === choice.stepId);
-      return step ? { from: step.date, to: today } : resolvePeriod(DEFAULT_PERIOD, context);
+      if (!step) return resolvePeriod(DEFAULT_PERIOD, context);
+      return { from: startingAt(step.date), to: disputeEnd };
     }
-    case 'all': {
-      const ends = [events.at(0), events.at(-1)].flatMap((event) =>
-        event ? dateOf(event.startedAt) : [],
-      );
-      return {
-        from: [startDate, today, ...ends].sort()[0],
-        to: [today, ...ends].sort().reverse()[0],
-      };
-    }
+    case 'all':
+      return { from: firstDay, to: disputeEnd };
   }
 }
 

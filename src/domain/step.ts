@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import type { Dispute } from './dispute';
 import { dateKeySchema, instantOf, toDateKey } from './localTime';
 import { idSchema, recordSchema } from './record';
 import { optionalText } from './text';
+import { timingBoundsOf } from './timingRules';
 
 export const STEP_NOTE_LIMIT = 200;
 /** Steps share the dispute's storage key, which must stay readable on Android. */
@@ -25,10 +27,16 @@ const stepFieldsSchema = z.object({
   note: optionalText(STEP_NOTE_LIMIT),
 });
 
-export const stepFormSchema = stepFieldsSchema.refine(({ date }) => date <= toDateKey(Date.now()), {
-  path: ['date'],
-  error: 'futureDate',
-});
+/** A step's date has an event's bounds. An unchanged one stays valid. */
+export const stepFormSchema = (dispute: Dispute, step?: Step): typeof stepFieldsSchema =>
+  stepFieldsSchema.superRefine(({ date }, context) => {
+    if (date === step?.date) return;
+    const refuse = (message: string): void =>
+      context.addIssue({ code: 'custom', path: ['date'], message });
+    const { earliestDate, now } = timingBoundsOf(dispute);
+    if (date > toDateKey(now)) refuse('futureDate');
+    if (date < earliestDate) refuse('tooEarly');
+  });
 
 /** Something the person did about the dispute. It never counts as noise. */
 export const stepSchema = recordSchema.extend({ disputeId: idSchema, ...stepFieldsSchema.shape });

@@ -1,23 +1,44 @@
-import type { Day } from './days';
-import { shiftDate, weekdayOf } from './localTime';
-import { holdsDate, type Period } from './period';
+import { endOfISOWeek } from 'date-fns/endOfISOWeek';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import type { NoiseEvent } from './event';
+import { dateOf, noonOf, shiftDate, toDateKey, weekdayOf, type DateKey } from './localTime';
+import { eventsIn } from './log';
+import { earlierOf, lengthInDays, type Period } from './period';
 
+const MAX_DAYS = 21;
 const MAX_WEEKS = 52;
+const DECADE_DAYS = 3653;
 
-export interface Week extends Period {
-  count: number;
+type TrendUnit = 'day' | 'week' | 'month';
+
+const LAST_DATE_OF: Record<TrendUnit, (date: DateKey) => DateKey> = {
+  day: (date) => date,
+  week: (date) => toDateKey(endOfISOWeek(noonOf(date))),
+  month: (date) => toDateKey(endOfMonth(noonOf(date))),
+};
+
+export interface Trend {
+  unit: TrendUnit;
+  /** Oldest first. The first and last are cut to the period. */
+  bars: (Period & { count: number })[];
 }
 
-/** Events in each Monday-to-Sunday week, cut to the period, for its last 52 weeks at most. */
-export function weeklyTrend(days: readonly Day[], period: Period): Week[] {
-  const weeks: Week[] = [];
-  let next = days.length - 1;
-  for (let { to } = period; to >= period.from && weeks.length < MAX_WEEKS;) {
-    const monday = shiftDate(to, -weekdayOf(to));
-    const week = { from: monday < period.from ? period.from : monday, to, count: 0 };
-    while (next >= 0 && holdsDate(week, days[next].date)) week.count += days[next--].events.length;
-    weeks.unshift(week);
-    to = shiftDate(monday, -1);
+function unitFor(period: Period): TrendUnit {
+  const days = lengthInDays(period);
+  if (days <= MAX_DAYS) return 'day';
+  return weekdayOf(period.from) + days <= MAX_WEEKS * 7 ? 'week' : 'month';
+}
+
+/** The period's events by day, by Monday-to-Sunday week or by month, as its length suits. */
+export function trendOf(events: readonly NoiseEvent[], period: Period): Trend {
+  const trend: Trend = { unit: unitFor(period), bars: [] };
+  if (events.length === 0) return trend;
+  // A start date in the wrong century would make thousands of empty bars.
+  let from = lengthInDays(period) > DECADE_DAYS ? dateOf(events[0].startedAt) : period.from;
+  while (from <= period.to) {
+    const to = earlierOf(LAST_DATE_OF[trend.unit](from), period.to);
+    trend.bars.push({ from, to, count: eventsIn(events, { from, to }).length });
+    from = shiftDate(to, 1);
   }
-  return weeks;
+  return trend;
 }

@@ -6,12 +6,12 @@ import { useToday } from './useToday';
 /** The chosen dates, and whether all of their events have been read yet. */
 export function usePeriod(
   choice: PeriodChoice,
-  { dispute, log, steps }: DisputeRecords,
+  records: DisputeRecords,
 ): { period: Period; isLoaded: boolean } {
-  const context = { today: useToday(), startDate: dispute.startDate, events: log.events, steps };
-  const { from, to } = resolvePeriod(choice, context);
+  const { since } = records.log;
+  const { from, to } = resolvePeriod(choice, { ...records, today: useToday() });
   return {
     period: useMemo(() => ({ from, to }), [from, to]),
-    isLoaded: log.since === null || (choice.kind !== 'all' && from >= log.since),
+    isLoaded: since === null || (choice.kind !== 'all' && from >= since),
   };
 }

@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
 import type { TFunction } from 'i18next';
+import type { Change } from '@/domain/change';
 import { episodeEnd, episodeStart, type Episode } from '@/domain/episodes';
 import { isOnce, type NoiseEvent, type NoiseType, type Room } from '@/domain/event';
 import { clockOf, dateOf, noonOf, type DateKey, type Timestamp } from '@/domain/localTime';
@@ -11,6 +12,9 @@ import type { Language } from '@/domain/settings';
 import type { Translation } from './catalogue';
 import type * as en from './en';
 import { formatNumber, i18n } from './i18n';
+
+const HOURS_FROM_MINUTES = 120;
+const DAY_SEC = 86_400;
 
 type DateStyle = keyof typeof en.terms.dateFormat;
 
@@ -32,11 +36,15 @@ export interface Wording {
   length(event: Pick<NoiseEvent, 'source' | 'durationSec'>, separator?: string): string;
   /** "02:00–02:38" */
   span(episode: Episode): string;
-  /** A total, rounded: "12 minutes" or "under 1 minute". */
+  /** "22:00–23:00" */
+  hour(hour: number): string;
+  /** A total, rounded: "under 1 minute", "12 minutes" or "135 minutes (2 h 15 min)". */
   minutes(seconds: number): string;
   type(type: NoiseType | null): string;
   room(room: Room): string;
   sentence(pattern: Pattern): string;
+  /** Both rates, with no word on which is better or why. */
+  change(change: Change): string;
 }
 
 /** "≈62.5". Whoever shows it puts "reference" beside it or in its heading. */
@@ -48,6 +56,9 @@ export const signed = (value: number): string =>
 /** A total, rounded. Null under a minute, which is never shown as 0. */
 export const wholeMinutes = (seconds: number): number | null =>
   seconds < 60 ? null : Math.round(seconds / 60);
+/** Events a day. One event in a month must not read as none. */
+export const rateText = (perDay: number): string =>
+  perDay.toFixed(perDay > 0 && perDay < 0.1 ? 2 : 1);
 export const twoDigits = (value: number): string => String(value).padStart(2, '0');
 /** "22:00". The hour 24 stays "24:00", and 25 is "01:00". */
 export const hourLabel = (hour: number): string => `${twoDigits(hour > 24 ? hour - 24 : hour)}:00`;
@@ -60,6 +71,7 @@ function createWording(language: Language): Wording {
   const dates: Record<string, string> = {};
   const date = (key: DateKey, style: DateStyle = 'full'): string =>
     (dates[style + key] ??= format(noonOf(key), dateFormat[style], { locale }));
+  const dateTime = (at: Timestamp): string => `${date(dateOf(at))} ${clockOf(at)}`;
   const duration = (total: number, separator: string = ' '): string => {
     const parts: string[] = [];
     const hours = Math.floor(total / 3600);
@@ -79,7 +91,7 @@ function createWording(language: Language): Wording {
     ),
     number: formatNumber,
     date,
-    dateTime: (at) => `${date(dateOf(at), 'compact')} ${clockOf(at)}`,
+    dateTime,
     period: ({ from, to }, style) =>
       from === to
         ? date(from, style)
@@ -88,12 +100,18 @@ function createWording(language: Language): Wording {
     length: (event, separator) =>
       isOnce(event) ? terms.once : duration(event.durationSec, separator),
     span: (episode) => {
-      const [from, to] = [episodeStart(episode), episodeEnd(episode)].map(clockOf);
-      return from === to && episode.spanSec < 60 ? from : from + terms.spanMark + to;
+      const from = clockOf(episodeStart(episode));
+      const end = episodeEnd(episode);
+      if (from === clockOf(end) && episode.spanSec < 60) return from;
+      const isOverADay = episode.spanSec > DAY_SEC - 60;
+      return from + terms.spanMark + (isOverADay ? dateTime(end) : clockOf(end));
     },
+    hour: (hour) => hourLabel(hour) + terms.spanMark + hourLabel(hour + 1),
     minutes: (seconds) => {
       const count = wholeMinutes(seconds);
-      return count === null ? t('terms.underMinute') : t('terms.minutes', { count });
+      if (count === null) return terms.underMinute;
+      if (count < HOURS_FROM_MINUTES) return t('terms.minutes', { count });
+      return t('terms.minutesAndHours', { count, hours: duration(count * 60) });
     },
     type: (key) => type[key ?? 'none'],
     room: (key) => terms.room[key],
@@ -102,6 +120,13 @@ function createWording(language: Language): Wording {
         percent,
         from: hourLabel(startHour),
         to: hourLabel(startHour + 2),
+      }),
+    change: ({ before, after }) =>
+      t('terms.change', {
+        before: rateText(before.eventsPerDay),
+        daysBefore: before.days,
+        after: rateText(after.eventsPerDay),
+        daysAfter: after.days,
       }),
   };
 }

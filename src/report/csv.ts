@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import type { Files, LocalFile } from '@/device/files';
 import { writeFile } from '@/device/writeFile';
+import { isOnce } from '@/domain/event';
 import { dateOf, exactClockOf } from '@/domain/localTime';
 import { marksOf, markText } from '@/i18n/marks';
 import { approx, wordingFor } from '@/i18n/wording';
@@ -21,7 +22,7 @@ export function writeCsv(report: Report, files: Files, job: Job = {}): Promise<L
   const words = wordingFor(report.language);
   const { t } = words;
   const name = t('document.column', { returnObjects: true });
-  const yes = t('transfer.yes');
+  const yes = t('document.value.yes');
   const header = [
     name.number,
     name.date,
@@ -29,23 +30,24 @@ export function writeCsv(report: Report, files: Files, job: Job = {}): Promise<L
     name.seconds,
     ...[name.peak, name.avg].map((column) => `${column} (${t('terms.reference')})`),
     name.type,
+    name.room,
     t('terms.wokeMe'),
     name.marks,
     ...(report.includeMemos ? [name.memo] : []),
   ];
-  const events = report.days.flatMap((day) => day.events);
 
   return writeFile(files, { name: `${fileStem(report)}.csv`, mimeType: 'text/csv' }, (write) => {
     write(BYTE_ORDER_MARK + lines([header]));
-    return inBatches(events, pacer(job), (batch, start) => {
+    return inBatches(report.events, pacer(job), (batch, start) => {
       const rows = batch.map((event, index) => [
         start + index + 1,
         dateOf(event.startedAt),
         exactClockOf(event.startedAt),
-        event.durationSec,
+        isOnce(event) ? words.length(event) : event.durationSec,
         approx(event.peakDb, ''),
         approx(event.avgDb, ''),
         event.type ? words.type(event.type) : '',
+        event.room ? words.room(event.room) : '',
         event.wokeMe ? yes : '',
         marksOf(event, words).map(markText).join(' / '),
         ...(report.includeMemos ? [asText(event.memo ?? '')] : []),

@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 import type { DateInput } from '@/device/datePicking';
 import type { Files } from '@/device/files';
 import type { Meter } from '@/device/meter';
+import type { PageView } from '@/device/pageView';
 import type { Printer } from '@/device/printer';
 import type {
   Clipboard,
@@ -30,6 +31,7 @@ export interface Services {
   keepAwake: KeepAwake;
   shortcuts: Shortcuts;
   DateInput: DateInput;
+  PageView: PageView;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -122,7 +122,7 @@ test('10. Copy summary', async ({ app }) => {
   await app.tab('report');
   const summary = await app.copiedSummary();
   expect(summary).toContain('3 events');
-  expect(summary).toContain('2 / 30');
+  expect(summary).toContain('Days with records: 2 of 18');
   expect(summary).toContain('phone-microphone references');
 });
 

@@ -6,8 +6,17 @@ import { radius, size, space } from '@/theme/tokens';
 import { Column, Row } from '../ui/Layout';
 import { AxisLabel, PickedValue, Plot } from './ChartParts';
 
+interface ChartBar {
+  name: string;
+  count: number;
+  isStrong?: boolean;
+  isShaded?: boolean;
+  /** It has a dot on the axis. */
+  isMarked?: boolean;
+}
+
 interface BarChartProps {
-  bars: readonly { name: string; count: number; isStrong?: boolean; isShaded?: boolean }[];
+  bars: readonly ChartBar[];
   axis: ReactNode;
 }
 
@@ -35,10 +44,14 @@ export function BarChart({ bars, axis }: BarChartProps): ReactNode {
             onPick={(column) => setPicked(column)}
           >
             <View style={[styles.bars, { borderColor: colors.fieldBorder }]}>
-              {bars.map(({ name, count, isStrong, isShaded }, index) => (
+              {bars.map(({ name, count, isStrong, isShaded, isMarked }, index) => (
                 <View
                   key={name}
-                  style={[styles.slot, isShaded && { backgroundColor: colors.nightBand }]}
+                  style={[
+                    styles.slot,
+                    isMarked && styles.raised,
+                    isShaded && { backgroundColor: colors.nightBand },
+                  ]}
                 >
                   <View
                     style={[
@@ -50,6 +63,14 @@ export function BarChart({ bars, axis }: BarChartProps): ReactNode {
                       },
                     ]}
                   />
+                  {isMarked && (
+                    <View
+                      style={[
+                        styles.mark,
+                        { backgroundColor: colors.green, borderColor: colors.card },
+                      ]}
+                    />
+                  )}
                 </View>
               ))}
             </View>
@@ -70,5 +91,14 @@ const styles = StyleSheet.create({
   },
   bars: { flexDirection: 'row', height: size.chart, borderBottomWidth: 1 },
   slot: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  raised: { zIndex: 1 },
+  mark: {
+    position: 'absolute',
+    bottom: -space.md / 2,
+    width: space.md,
+    height: space.md,
+    borderWidth: 1,
+    borderRadius: radius.round,
+  },
   bar: { width: '75%', borderTopLeftRadius: radius.mark, borderTopRightRadius: radius.mark },
 });

@@ -1,14 +1,14 @@
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWording } from '@/hooks/useWording';
-import { hourLabel, twoDigits } from '@/i18n/wording';
+import { twoDigits } from '@/i18n/wording';
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 import { radius, space } from '@/theme/tokens';
-import { Row } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
+import { LiveText } from '../ui/LiveText';
+import { Bar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
-
-export const hourSpan = (hour: number): string => `${hourLabel(hour)}–${hourLabel(hour + 1)}`;
 
 interface PlotProps {
   /** The chart's values in words, for screen readers. */
@@ -46,9 +46,10 @@ export function Plot({ description, columns, rows = 1, onPick, children }: PlotP
 
 export function PickedValue({ text }: { text?: string }): ReactNode {
   const { t } = useWording();
+  if (text) return <LiveText variant="label">{text}</LiveText>;
   return (
-    <Text aria-live="polite" variant={text ? 'label' : 'note'} color={text ? 'text' : 'tertiary'}>
-      {text ?? t('patterns.tapHint')}
+    <Text variant="note" color="tertiary">
+      {t('patterns.tapHint')}
     </Text>
   );
 }
@@ -70,6 +71,28 @@ export function HourAxis(): ReactNode {
         </AxisLabel>
       ))}
     </View>
+  );
+}
+
+interface LabelledBarProps {
+  label: string;
+  value: string;
+  fraction: number;
+}
+
+export function LabelledBar({ label, value, fraction }: LabelledBarProps): ReactNode {
+  return (
+    <Column gap="xs" accessible>
+      <Row>
+        <Text variant="note" fill>
+          {label}
+        </Text>
+        <Text variant="label" tabular>
+          {value}
+        </Text>
+      </Row>
+      <Bar fraction={fraction} />
+    </Column>
   );
 }
 

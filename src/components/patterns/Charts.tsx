@@ -1,28 +1,63 @@
 import type { ReactNode } from 'react';
-import type { Figures } from '@/domain/figures';
+import type { Analysis } from '@/domain/analysis';
 import { isInWindow, isNightHour } from '@/domain/pattern';
-import type { Week } from '@/domain/trend';
+import type { Step } from '@/domain/step';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useWording } from '@/hooks/useWording';
 import { Card } from '../ui/Card';
 import { FigureTile } from '../ui/FigureTile';
-import { Column, Row } from '../ui/Layout';
-import { Bar } from '../ui/ProgressBar';
-import { Text } from '../ui/Text';
+import { Row } from '../ui/Layout';
 import { BarChart } from './BarChart';
-import { AxisLabel, HourAxis, hourSpan, Legend } from './ChartParts';
+import { HourAxis, LabelledBar, Legend } from './ChartParts';
 import { HeatGrid } from './HeatGrid';
+import { TrendCard } from './TrendCard';
 
 interface ChartsProps {
-  figures: Figures;
-  weeks: readonly Week[];
+  analysis: Analysis;
+  steps: readonly Step[];
 }
 
-export function Charts({ figures, weeks }: ChartsProps): ReactNode {
+function LowerCharts({ analysis: { figures, trend }, steps }: ChartsProps): ReactNode {
+  const { t, number, type } = useWording();
+  const tiles = [
+    [t('document.fact.episodes'), figures.episodeCount],
+    [t('patterns.woken'), figures.timesWoken],
+    [t('patterns.nightEvents'), figures.nightCount],
+    [t('patterns.nightDays'), figures.nightDays],
+  ] as const;
+  return (
+    <>
+      <Row wrap>
+        {tiles.map(
+          ([label, count]) =>
+            count > 0 && <FigureTile key={label} label={label} value={number(count)} />,
+        )}
+      </Row>
+      <HeatGrid counts={figures.byWeekdayHour} />
+      <Card title={t('document.chart.byType')}>
+        {figures.byType.map(({ key, count }) => (
+          <LabelledBar
+            key={key}
+            label={type(key)}
+            value={number(count)}
+            fraction={count / figures.count}
+          />
+        ))}
+      </Card>
+      <TrendCard trend={trend} steps={steps} />
+    </>
+  );
+}
+
+export function Charts(props: ChartsProps): ReactNode {
   const words = useWording();
-  const { t, number, date } = words;
+  const { t } = words;
+  const { figures } = props.analysis;
+  // What starts below the screen's edge waits for the first draw.
+  const isDrawn = useAfterPaint(true, false);
   const { pattern } = figures;
   const hours = figures.byHour.map((count, hour) => ({
-    name: hourSpan(hour),
+    name: words.hour(hour),
     count,
     isStrong: pattern !== null && isInWindow(pattern, hour),
     isShaded: isNightHour(hour),
@@ -40,46 +75,7 @@ export function Charts({ figures, weeks }: ChartsProps): ReactNode {
           ]}
         />
       </Card>
-      <Row wrap>
-        <FigureTile label={t('patterns.nightEvents')} value={number(figures.nightCount)} />
-        <FigureTile label={t('patterns.nights')} value={number(figures.nightsAffected)} />
-        {figures.nightsWoken > 0 && (
-          <FigureTile label={t('patterns.woken')} value={number(figures.nightsWoken)} />
-        )}
-      </Row>
-      <HeatGrid counts={figures.byWeekdayHour} />
-      {weeks.length > 1 && (
-        <Card title={t('patterns.byWeek')}>
-          <BarChart
-            bars={weeks.map((week) => ({
-              name: words.period(week, 'monthDay'),
-              count: week.count,
-            }))}
-            axis={
-              <Row>
-                <AxisLabel fill>{date(weeks[0].from, 'compact')}</AxisLabel>
-                <AxisLabel>{date(weeks[weeks.length - 1].to, 'compact')}</AxisLabel>
-              </Row>
-            }
-          />
-          <Legend axis={t('patterns.weekAxis')} />
-        </Card>
-      )}
-      <Card title={t('document.chart.byType')}>
-        {figures.byType.map(({ type, count }) => (
-          <Column key={type} gap="xs" accessible>
-            <Row>
-              <Text variant="note" fill>
-                {words.type(type)}
-              </Text>
-              <Text variant="label" tabular>
-                {number(count)}
-              </Text>
-            </Row>
-            <Bar fraction={count / figures.count} />
-          </Column>
-        ))}
-      </Card>
+      {isDrawn && <LowerCharts {...props} />}
     </>
   );
 }

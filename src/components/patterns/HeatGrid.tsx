@@ -8,12 +8,12 @@ import { useTheme } from '@/theme/theme';
 import { radius, space } from '@/theme/tokens';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
-import { AxisLabel, HourAxis, hourSpan, Legend, PickedValue, Plot } from './ChartParts';
+import { AxisLabel, HourAxis, Legend, PickedValue, Plot } from './ChartParts';
 
 const RAMP = ['ramp1', 'ramp2', 'ramp3', 'ramp4'] as const;
 
 export function HeatGrid({ counts }: { counts: readonly (readonly number[])[] }): ReactNode {
-  const { t, weekdays } = useWording();
+  const { t, weekdays, hour: hourSpan } = useWording();
   const { colors } = useTheme();
   const [picked, setPicked] = useState<{ hour: number; weekday: number }>();
   const most = Math.max(...counts.flat());

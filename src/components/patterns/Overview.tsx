@@ -7,7 +7,7 @@ import { FigureTile } from '../ui/FigureTile';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
-/** The sentence and the four totals that Patterns and Report both open with. */
+/** The sentence and the four totals that Patterns opens with. */
 export const Overview = memo(function Overview({ figures }: { figures: Figures }): ReactNode {
   const { t, number, sentence } = useWording();
   const { pattern, totalSec, medianPeakDb } = figures;
@@ -22,17 +22,14 @@ export const Overview = memo(function Overview({ figures }: { figures: Figures }
       <Row wrap>
         <FigureTile label={t('patterns.events')} value={number(figures.count)} />
         <FigureTile
-          tone="green"
           label={t('patterns.days')}
           value={`${number(figures.daysWithRecords)} / ${number(figures.daysInPeriod)}`}
         />
         <FigureTile
-          tone="amber"
           label={t('patterns.minutes')}
           value={minutes === null ? '<1' : number(minutes)}
         />
         <FigureTile
-          tone="red"
           label={t('patterns.median')}
           value={medianPeakDb === null ? t('terms.notMeasured') : approx(medianPeakDb)}
         />

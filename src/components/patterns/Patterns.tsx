@@ -1,11 +1,9 @@
 import { memo, useState, type ReactNode } from 'react';
-import { groupByDay } from '@/domain/days';
+import { analyse } from '@/domain/analysis';
 import type { NoiseEvent } from '@/domain/event';
-import { figuresOf } from '@/domain/figures';
-import { eventsIn } from '@/domain/log';
 import { MIN_PATTERN_EVENTS } from '@/domain/pattern';
 import { DEFAULT_PERIOD, type Period, type PeriodChoice } from '@/domain/period';
-import { weeklyTrend } from '@/domain/trend';
+import type { Step } from '@/domain/step';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { usePeriod } from '@/hooks/usePeriod';
 import { useWording } from '@/hooks/useWording';
@@ -14,6 +12,7 @@ import { Page } from '../common/Page';
 import { UnreadableBanner } from '../common/ReadFailure';
 import { StatusMessage, Spinner } from '../common/StatusMessage';
 import type { RecordsProps } from '../common/WithRecords';
+import { ChangeCard } from './ChangeCard';
 import { Charts } from './Charts';
 import { Overview } from './Overview';
 import { PeriodPicker } from './PeriodPicker';
@@ -21,18 +20,20 @@ import { PeriodPicker } from './PeriodPicker';
 interface FindingsProps {
   events: readonly NoiseEvent[];
   period: Period;
+  steps: readonly Step[];
   onChoose: (choice: PeriodChoice) => void;
 }
 
-const Findings = memo(function Findings({ events, period, onChoose }: FindingsProps): ReactNode {
+const Findings = memo(function Findings(props: FindingsProps): ReactNode {
+  const { events, period, steps, onChoose } = props;
   const { t } = useWording();
-  const days = groupByDay(eventsIn(events, period));
-  const figures = figuresOf(days, period);
+  const analysis = analyse(events, period);
+  const { figures } = analysis;
   if (figures.pattern) {
     return (
       <>
         <Overview figures={figures} />
-        <Charts figures={figures} weeks={weeklyTrend(days, period)} />
+        <Charts analysis={analysis} steps={steps} />
       </>
     );
   }
@@ -61,10 +62,11 @@ export function Patterns({ records }: RecordsProps): ReactNode {
       <PeriodPicker choice={choice} period={period} steps={steps} onChange={setChoice} />
       <UnreadableBanner count={log.unreadable} />
       {settled ? (
-        <Findings events={log.events} period={settled} onChoose={setChoice} />
+        <Findings events={log.events} period={settled} steps={steps} onChoose={setChoice} />
       ) : (
         <Spinner />
       )}
+      <ChangeCard records={records} />
     </Page>
   );
 }

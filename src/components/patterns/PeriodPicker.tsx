@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { isInOrder, PRESET_DAYS, type Period, type PeriodChoice } from '@/domain/period';
+import {
+  DEFAULT_PERIOD,
+  isInOrder,
+  PRESET_DAYS,
+  type Period,
+  type PeriodChoice,
+} from '@/domain/period';
 import type { Step } from '@/domain/step';
 import { useWording } from '@/hooks/useWording';
 import { DateField } from '../common/DateField';
@@ -36,13 +42,15 @@ export function PeriodPicker({ choice, period, steps, onChange }: PeriodPickerPr
       t('period.since', { date: words.date(date, 'monthDay'), step: t(`terms.step.${kind}`) }),
       { kind: 'step', stepId: id },
     ]);
+  const isGone = choice.kind === 'step' && !steps.some(({ id }) => id === choice.stepId);
+  const selected = keyOf(isGone ? DEFAULT_PERIOD : choice);
   const chip = ([label, option]: [string, PeriodChoice]): ReactNode => (
     <Chip
       key={keyOf(option)}
       role="radio"
       shape={option.kind === 'step' ? 'pill' : 'segment'}
       label={label}
-      selected={keyOf(option) === keyOf(choice)}
+      selected={keyOf(option) === selected}
       onPress={() => onChange(option)}
     />
   );
@@ -54,15 +62,22 @@ export function PeriodPicker({ choice, period, steps, onChange }: PeriodPickerPr
         {steps.length > 0 && <ChipStrip>{sinceSteps.map(chip)}</ChipStrip>}
       </Column>
       {choice.kind === 'custom' ? (
-        <Field error={isInOrder(period) ? undefined : t('invalid.periodOrder')}>
+        <Field
+          error={isInOrder(choice) ? undefined : t('invalid.periodOrder')}
+          help={
+            period.to < choice.to
+              ? t('period.countedTo', { date: words.date(period.to) })
+              : undefined
+          }
+        >
           <Row top>
             {(['from', 'to'] as const).map((end) => (
               <DateField
                 key={end}
                 fill
                 label={t(`period.${end}`)}
-                isInvalid={!isInOrder(period)}
-                value={period[end]}
+                isInvalid={!isInOrder(choice)}
+                value={choice[end]}
                 onChange={(date) => onChange({ ...choice, [end]: date })}
               />
             ))}

@@ -1,28 +1,14 @@
-import { memo, useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { emptyDay, groupByDay } from '@/domain/days';
 import type { NoiseEvent } from '@/domain/event';
 import { isDay, isEvent, logRows, type LogRow } from '@/domain/timeline';
 import type { Report } from '@/report/model';
-import { toggleExcluded, useReportStore } from '@/stores/report.store';
 import { space } from '@/theme/tokens';
 import { DayHeading } from '../timeline/DayHeading';
-import { EventRow } from '../timeline/EventRow';
 import { LogList, type LogListRef } from '../timeline/LogList';
 import { FormScrollView } from '../ui/FormScrollView';
-
-const PreviewRow = memo(function PreviewRow({
-  event,
-  hideMemo,
-}: {
-  event: NoiseEvent;
-  hideMemo: boolean;
-}): ReactNode {
-  const isExcluded = useReportStore(({ excludedEventIds }) => excludedEventIds.has(event.id));
-  return (
-    <EventRow event={event} checked={!isExcluded} hideMemo={hideMemo} onPress={toggleExcluded} />
-  );
-});
+import { PreviewRow } from './PreviewRow';
 
 interface PreviewListProps {
   ref: Ref<LogListRef>;
@@ -36,7 +22,8 @@ export function PreviewList({ ref, events, report, header }: PreviewListProps): 
   const { rows } = useMemo(() => logRows(groupByDay(events), [], 'oldestFirst'), [events]);
   const renderRow = useCallback(
     ({ item }: { item: LogRow }): ReactElement | null => {
-      if (isEvent(item)) return <PreviewRow event={item} hideMemo={!report?.includeMemos} />;
+      if (isEvent(item))
+        return <PreviewRow event={item} showsMemo={Boolean(report?.includeMemos)} />;
       if (!isDay(item)) return null;
       // A date's totals are those of its ticked events.
       const ticked = report?.days.find(({ date }) => date === item.date);

@@ -1,32 +1,32 @@
-import type { ReactNode } from 'react';
-import { LANGUAGES, REPORTER_LIMIT } from '@/domain/settings';
-import { textLength } from '@/domain/text';
+import { memo, type ReactNode } from 'react';
+import { LANGUAGES } from '@/domain/settings';
 import { useSaveSettings } from '@/hooks/mutations/useSettingsWrites';
-import type { ReportSetup } from '@/hooks/report/useReport';
+import { useSettings } from '@/hooks/queries/useSettings';
 import { useWording } from '@/hooks/useWording';
-import { REPORT_LAYOUTS } from '@/report/model';
-import { changeReportDraft, useReportStore } from '@/stores/report.store';
-import { CountedField } from '../common/CountedField';
+import { changeReportDraft, useReportChoice } from '@/stores/report.store';
 import { Choice } from '../ui/Choice';
 import { ExpandableItem } from '../ui/ExpandableItem';
 import { Toggle } from '../ui/Toggle';
+import { SenderInput } from './SenderInput';
 
-export function ReportOptions({ setup }: { setup: ReportSetup }): ReactNode {
+interface ReportOptionsProps {
+  disputeId: string;
+  hasSteps: boolean;
+}
+
+export const ReportOptions = memo(function ReportOptions(props: ReportOptionsProps): ReactNode {
+  const { disputeId, hasSteps } = props;
   const words = useWording();
   const { t } = words;
   const { mutate: saveSettings } = useSaveSettings();
-  const typedLabel = useReportStore((state) => state.typedLabel);
-  const { layout, language, includeMemos } = setup;
+  const { reportLanguage, includeMemosDefault: includeMemos } = useSettings();
+  const includeSteps = useReportChoice(disputeId, 'includeSteps');
+  const language = reportLanguage ?? words.language;
   const chosen = [
-    t(`report.layouts.${layout}`),
     t(`settings.languages.${language}`),
     t(includeMemos ? 'report.withMemos' : 'report.withoutMemos'),
+    ...(hasSteps && includeSteps ? [t('report.withSteps')] : []),
   ];
-
-  const typeLabel = (text: string): void => {
-    changeReportDraft({ typedLabel: text });
-    if (textLength(text) <= REPORTER_LIMIT) saveSettings({ reporterLabel: text });
-  };
 
   return (
     <ExpandableItem icon="options-outline" title={t('report.options')} detail={chosen.join(' · ')}>
@@ -35,21 +35,15 @@ export function ReportOptions({ setup }: { setup: ReportSetup }): ReactNode {
         value={includeMemos}
         onChange={(includeMemosDefault) => saveSettings({ includeMemosDefault })}
       />
-      {setup.steps.length > 0 && (
+      {hasSteps && (
         <Toggle
           label={t('report.steps')}
           help={t('report.stepsHelp')}
-          value={setup.includeSteps}
-          onChange={(includeSteps) => changeReportDraft({ includeSteps })}
+          value={includeSteps}
+          onChange={(value) => changeReportDraft(disputeId, { includeSteps: value })}
         />
       )}
-      <CountedField
-        label={t('report.reporter')}
-        placeholder={t('report.reporterHint')}
-        limit={REPORTER_LIMIT}
-        value={typedLabel ?? setup.reporterLabel}
-        onChangeText={typeLabel}
-      />
+      <SenderInput field="reporterLabel" placeholder={t('report.reporterHint')} />
       <Choice
         label={t('report.language')}
         options={LANGUAGES}
@@ -59,14 +53,6 @@ export function ReportOptions({ setup }: { setup: ReportSetup }): ReactNode {
           saveSettings({ reportLanguage: option === words.language ? null : option })
         }
       />
-      <Choice
-        label={t('report.layout')}
-        help={t(`report.layoutHelp.${layout}`)}
-        options={REPORT_LAYOUTS}
-        labelOf={(option) => t(`report.layouts.${option}`)}
-        value={layout}
-        onChange={(option) => changeReportDraft({ layout: option })}
-      />
     </ExpandableItem>
   );
-}
+});

@@ -1,42 +1,50 @@
 import { useState, type ReactNode } from 'react';
 import { useReport } from '@/hooks/report/useReport';
 import { useCopy } from '@/hooks/useCopy';
-import type { MakeFiles } from '@/hooks/useShareFlow';
 import { useWording } from '@/hooks/useWording';
-import { writeCsv } from '@/report/csv';
-import { printReport } from '@/report/pdf/printReport';
+import type { Report } from '@/report/model';
 import { summaryText } from '@/report/summary';
-import { useServices } from '@/services/services';
 import { FixedPage } from '../common/Page';
-import { ShareDialog } from '../common/ShareDialog';
 import type { RecordsProps } from '../common/WithRecords';
+import { ExportDialog, type ReportExport } from './ExportDialog';
+import { ReportStatus } from './ReportStatus';
 import { ReportView } from './ReportView';
+import { StepOffer } from './StepOffer';
 
 export function ReportPage({ records }: RecordsProps): ReactNode {
   const { t } = useWording();
-  const { printer, files } = useServices();
   const copy = useCopy();
-  const { latest, ...shown } = useReport(records);
-  const [exporting, setExporting] = useState<'pdf' | 'csv'>();
-  const disabled = !shown.isReady;
+  const { report, events, obstacle, isReady, latest } = useReport(records);
+  const [exporting, setExporting] = useState<ReportExport>();
+  const [shared, setShared] = useState<Report>();
+  const disputeId = records.dispute.id;
+  const disabled = !isReady;
 
-  const makers: Record<'pdf' | 'csv', MakeFiles> = {
-    pdf: (job) => printReport(latest(), printer, job),
-    csv: async (job) => [await writeCsv(latest(), files, job)],
-  };
   const copySummary = (): void => copy(summaryText(latest()), t('report.copied'));
+  const createPdf = (): void => setExporting({ format: 'pdf', report: latest() });
 
   return (
     <FixedPage
       inTab
       actions={[
         { title: t('report.copy'), variant: 'secondary', disabled, onPress: copySummary },
-        { title: t('report.pdf'), disabled, onPress: () => setExporting('pdf') },
+        { title: t('report.pdf'), disabled, onPress: createPdf },
       ]}
     >
-      <ReportView {...shown} unreadable={records.log.unreadable} onExport={setExporting} />
+      <ReportView {...{ records, report, events, disabled }} onExport={setExporting} />
+      {shared && (
+        <StepOffer disputeId={disputeId} report={shared} onClose={() => setShared(undefined)} />
+      )}
+      <ReportStatus {...{ disputeId, report, obstacle }} />
       {exporting && (
-        <ShareDialog make={makers[exporting]} onClose={() => setExporting(undefined)} />
+        <ExportDialog
+          {...exporting}
+          onClose={() => setExporting(undefined)}
+          onShared={() => {
+            setExporting(undefined);
+            setShared(exporting.report);
+          }}
+        />
       )}
     </FixedPage>
   );

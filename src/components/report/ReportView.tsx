@@ -1,107 +1,88 @@
 import { memo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ShownReport } from '@/hooks/report/useReport';
+import type { NoiseEvent } from '@/domain/event';
+import { useLastKnown } from '@/hooks/useLastKnown';
+import { usePeriod } from '@/hooks/usePeriod';
 import { useWording } from '@/hooks/useWording';
 import type { Report } from '@/report/model';
-import { summaryText } from '@/report/summary';
-import { changeReportDraft, useReportStore } from '@/stores/report.store';
+import { changeReportDraft, useReportChoice } from '@/stores/report.store';
 import { space } from '@/theme/tokens';
+import { RestoreNotice } from '../backup/RestoreNotice';
 import { UnreadableBanner } from '../common/ReadFailure';
 import { StatusMessage, Spinner } from '../common/StatusMessage';
-import { HelpLink } from '../help/HelpLink';
-import { Overview } from '../patterns/Overview';
+import type { RecordsProps } from '../common/WithRecords';
 import { PeriodPicker } from '../patterns/PeriodPicker';
 import type { LogListRef } from '../timeline/LogList';
-import { Banner } from '../ui/Banner';
-import { Card } from '../ui/Card';
-import { ExpandableItem } from '../ui/ExpandableItem';
 import { Column } from '../ui/Layout';
-import { ListItem } from '../ui/ListItem';
-import { Text } from '../ui/Text';
-import { PreviewHeading } from './PreviewHeading';
+import type { ReportExport } from './ExportDialog';
+import { PreviewIntro } from './PreviewIntro';
 import { PreviewList } from './PreviewList';
-import { ReportOptions } from './ReportOptions';
+import { RecipientChoice } from './RecipientChoice';
+import { ReportMenu } from './ReportMenu';
 
-/** A component, so that the text is worded only while it is unfolded. */
-function SummaryText({ report }: { report: Report }): ReactNode {
+/** It follows the store by itself, so that a tap on a chip does not wait for the list. */
+const ReportPeriod = memo(function ReportPeriod({ records }: RecordsProps): ReactNode {
+  const { id } = records.dispute;
+  const choice = useReportChoice(id, 'choice');
   return (
-    <Text variant="note" selectable>
-      {summaryText(report)}
-    </Text>
+    <PeriodPicker
+      choice={choice}
+      period={usePeriod(choice, records).period}
+      steps={records.steps}
+      onChange={(picked) => changeReportDraft(id, { choice: picked })}
+    />
   );
-}
+});
 
-interface ReportViewProps extends ShownReport {
-  unreadable: number;
-  onExport: (kind: 'csv') => void;
+interface ReportViewProps extends RecordsProps {
+  report?: Report;
+  /** The events of the report's period, ticked or not. */
+  events: readonly NoiseEvent[];
+  disabled: boolean;
+  onExport: (request: ReportExport) => void;
 }
 
 export const ReportView = memo(function ReportView(props: ReportViewProps): ReactNode {
-  const { setup, report, events, isReady, isLabelValid, unreadable, onExport } = props;
+  const { records, report, events, disabled, onExport } = props;
   const { t } = useWording();
-  const choice = useReportStore((state) => state.choice);
   const list = useRef<LogListRef>(null);
-  const heading = useRef<View>(null);
+  const intro = useRef<View>(null);
   const showPreview = (): void =>
-    heading.current?.measure((_x, offset) =>
+    intro.current?.measure((_x, offset) =>
       list.current?.scrollToOffset({ offset: offset - space.sm, animated: true }),
     );
   const showAll = {
     title: t('patterns.showAll'),
-    onPress: () => changeReportDraft({ choice: { kind: 'all' } }),
+    onPress: () => changeReportDraft(records.dispute.id, { choice: { kind: 'all' } }),
   };
+  // The menu stays, with whatever is unfolded in it, while older events are being read.
+  const lastReport = useLastKnown(report);
 
   const header = (
     <Column gap="md" style={styles.header}>
-      <PeriodPicker
-        choice={choice}
-        period={setup.period}
-        steps={setup.steps}
-        onChange={(picked) => changeReportDraft({ choice: picked })}
-      />
-      <UnreadableBanner count={unreadable} />
-      {!report && <Spinner />}
+      <UnreadableBanner count={records.log.unreadable} />
+      <RestoreNotice />
+      <RecipientChoice disputeId={records.dispute.id} />
+      <ReportPeriod records={records} />
       {report && events.length === 0 && (
         <StatusMessage
           icon="document-text-outline"
-          title={t('report.empty')}
+          title={t('report.nothing')}
           help={t('report.emptyHelp')}
-          action={setup.events.length > 0 ? showAll : undefined}
+          action={records.log.events.length > 0 ? showAll : undefined}
         />
       )}
-      {report && events.length > 0 && <Overview figures={report.figures} />}
-      <Card>
-        {events.length > 0 && (
-          <ListItem
-            icon="checkbox-outline"
-            title={t('report.review')}
-            detail={t('report.previewHelp')}
-            onPress={showPreview}
-          />
-        )}
-        <ReportOptions setup={setup} />
-        {report && isReady && (
-          <ExpandableItem
-            icon="chatbox-ellipses-outline"
-            title={t('report.summaryText')}
-            detail={t('report.summaryHelp')}
-          >
-            <SummaryText report={report} />
-          </ExpandableItem>
-        )}
-        <ListItem
-          icon="grid-outline"
-          title={t('report.csv')}
-          detail={t('report.csvHelp')}
-          disabled={!isReady}
-          onPress={() => onExport('csv')}
+      {lastReport && (
+        <ReportMenu
+          {...{ records, disabled, onExport }}
+          report={lastReport}
+          onReview={showPreview}
         />
-        <HelpLink />
-      </Card>
-      {!isLabelValid && <Banner tone="red" text={t('report.reporterInvalid')} />}
+      )}
+      {!report && <Spinner />}
       {report && events.length > 0 && (
-        <View ref={heading} collapsable={false}>
-          <PreviewHeading report={report} />
+        <View ref={intro} collapsable={false}>
+          <PreviewIntro report={report} />
         </View>
       )}
     </Column>

@@ -3,9 +3,12 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
+import type { Dispute } from '@/domain/dispute';
 import { newRecord, revised } from '@/domain/record';
 import { STEP_KINDS, STEP_NOTE_LIMIT, stepFormSchema, type Step } from '@/domain/step';
+import { timingBoundsOf } from '@/domain/timingRules';
 import { useDeleteStep, useSaveStep } from '@/hooks/mutations/useStepWrites';
+import { useDisputes } from '@/hooks/queries/useDisputes';
 import { useToday } from '@/hooks/useToday';
 import { useWording } from '@/hooks/useWording';
 import { describeInvalid } from '@/i18n/errors';
@@ -22,10 +25,18 @@ interface StepSheetProps {
   disputeId: string;
   /** Without one, the sheet adds a step. */
   step?: Step;
+  /** What a new step starts with. */
+  suggested?: Pick<Step, 'kind' | 'note'>;
   onClose: () => void;
 }
 
-export function StepSheet({ disputeId, step, onClose }: StepSheetProps): ReactNode {
+export function StepSheet(props: StepSheetProps): ReactNode {
+  const dispute = useDisputes().disputes.find(({ id }) => id === props.disputeId);
+  return dispute && <StepForm {...props} dispute={dispute} />;
+}
+
+function StepForm(props: StepSheetProps & { dispute: Dispute }): ReactNode {
+  const { disputeId, dispute, step, suggested = step, onClose } = props;
   const words = useWording();
   const { t } = words;
   const today = useToday();
@@ -34,11 +45,11 @@ export function StepSheet({ disputeId, step, onClose }: StepSheetProps): ReactNo
   const [newId] = useState(() => uuid());
   const [question, setQuestion] = useState<'discard' | 'delete'>();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(stepFormSchema),
+    resolver: zodResolver(stepFormSchema(dispute, step)),
     defaultValues: {
-      kind: step?.kind ?? 'office',
+      kind: suggested?.kind ?? 'office',
       date: step?.date ?? today,
-      note: step?.note ?? '',
+      note: suggested?.note ?? '',
     },
   });
   const { isDirty, errors } = formState;
@@ -91,7 +102,11 @@ export function StepSheet({ disputeId, step, onClose }: StepSheetProps): ReactNo
         latest={today}
         value={date.value}
         onChange={date.onChange}
-        error={describeInvalid(errors.date, words)}
+        error={describeInvalid(
+          errors.date,
+          words,
+          words.date(timingBoundsOf(dispute).earliestDate),
+        )}
       />
       <CountedField
         multiline

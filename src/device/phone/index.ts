@@ -12,5 +12,6 @@ export { printer } from './printer';
 export { sharing } from './sharing';
 export { SystemDateInput as DateInput } from './SystemDateInput';
 export { systemTheme } from './systemTheme';
+export { WebPageView as PageView } from './WebPageView';
 export const meter = createPcmMeter(microphone);
 export const shortcuts = createShortcuts();

@@ -1,9 +1,16 @@
 import { useMemo } from 'react';
 import type { NoiseEvent } from '@/domain/event';
 import { eventsIn } from '@/domain/log';
-import { settingsSchema } from '@/domain/settings';
-import { buildReport, type Report, type ReportRequest } from '@/report/model';
-import { useReportStore } from '@/stores/report.store';
+import { isInOrder } from '@/domain/period';
+import {
+  analyseTicked,
+  buildReport,
+  reportOf,
+  type Report,
+  type ReportSetup,
+} from '@/report/model';
+import { readSender } from '@/report/sender';
+import { useReportChoice, useReportStore } from '@/stores/report.store';
 import type { DisputeRecords } from '../queries/useLog';
 import { useSettings } from '../queries/useSettings';
 import { useAfterPaint } from '../useAfterPaint';
@@ -11,53 +18,72 @@ import { usePeriod } from '../usePeriod';
 import { useToday } from '../useToday';
 import { useWording } from '../useWording';
 
-/** The request without its ticks, so that a tick does not redraw the options. */
-export type ReportSetup = Omit<ReportRequest, 'excludedEventIds'>;
-
-export interface ShownReport {
-  setup: ReportSetup;
+interface ReportFlow {
   /** Undefined until the period's events have been read. It may be a moment behind the last tap. */
   report?: Report;
   /** The events of that report's period, ticked or not. */
   events: readonly NoiseEvent[];
-  /** True when there is something to copy or export. */
+  /** Why that report can't be copied or exported. */
+  obstacle?: string;
   isReady: boolean;
-  isLabelValid: boolean;
+  /** The report with the last tap in it. */
+  latest: () => Report;
 }
 
-export function useReport(records: DisputeRecords): ShownReport & { latest: () => Report } {
-  const { choice, layout, includeSteps, excludedEventIds, typedLabel } = useReportStore();
+export function useReport(records: DisputeRecords): ReportFlow {
+  const { id } = records.dispute;
+  const { t, language: appLanguage } = useWording();
+  const choice = useReportChoice(id, 'choice');
+  const layout = useReportChoice(id, 'layout');
+  const includeSteps = useReportChoice(id, 'includeSteps');
+  const excludedEventIds = useReportChoice(id, 'excludedEventIds');
+  const typed = useReportStore((state) => state.typed);
   const settings = useSettings();
-  const appLanguage = useWording().language;
-  const language = settings.reportLanguage ?? appLanguage;
-  const includeMemos = settings.includeMemosDefault;
-  const label = settingsSchema.shape.reporterLabel.safeParse(typedLabel ?? settings.reporterLabel);
-  const reporterLabel = label.data ?? null;
   const generatedOn = useToday();
   const { period, isLoaded } = usePeriod(choice, records);
 
-  const setup = useMemo((): ReportSetup => {
-    const { dispute, log, steps } = records;
-    const options = { layout, language, includeMemos, includeSteps, reporterLabel, generatedOn };
-    return { dispute, events: log.events, steps, period, ...options };
-  }, [records, period, layout, language, includeMemos, includeSteps, reporterLabel, generatedOn]);
+  const { sender, tooLong } = useMemo(
+    () => readSender({ ...settings, ...typed }, layout === 'diary'),
+    [settings, typed, layout],
+  );
+  const eventChoice = useMemo(
+    () => ({ events: records.log.events, period, excludedEventIds }),
+    [records.log.events, period, excludedEventIds],
+  );
+  const options = useMemo(
+    (): ReportSetup => ({
+      dispute: records.dispute,
+      steps: records.steps,
+      unreadable: records.log.unreadable,
+      language: settings.reportLanguage ?? appLanguage,
+      includeMemos: settings.includeMemosDefault,
+      ...{ layout, includeSteps, sender, generatedOn },
+    }),
+    [records, settings, appLanguage, layout, includeSteps, sender, generatedOn],
+  );
 
   // A tick or a chip shows at once; the totals follow.
-  const settled = useAfterPaint(isLoaded ? setup : undefined);
-  const settledIds = useAfterPaint(excludedEventIds);
-  const report = useMemo(
-    () => settled && buildReport({ ...settled, excludedEventIds: settledIds }),
-    [settled, settledIds],
-  );
-  const { events: log, period: dates } = settled ?? {};
+  const shownChoice = useAfterPaint(isLoaded ? eventChoice : undefined);
+  const shownOptions = useAfterPaint(options);
+  const ticked = useMemo(() => shownChoice && analyseTicked(shownChoice), [shownChoice]);
+  const report = useMemo(() => ticked && reportOf(ticked, shownOptions), [ticked, shownOptions]);
+  const { events: log, period: dates } = shownChoice ?? {};
   const events = useMemo(() => (log && dates ? eventsIn(log, dates) : []), [log, dates]);
 
+  function findObstacle(): string | undefined {
+    if (choice.kind === 'custom' && !isInOrder(choice)) return t('invalid.periodOrder');
+    if (!report) return t('report.loading');
+    if (events.length === 0) return t('report.empty');
+    if (report.figures.count === 0) return t('report.noneTicked');
+    return tooLong && t(`report.tooLong.${tooLong}`);
+  }
+
+  const obstacle = findObstacle();
   return {
-    setup,
     report,
     events,
-    isReady: isLoaded && label.success && Boolean(report?.figures.count),
-    isLabelValid: label.success,
-    latest: () => buildReport({ ...setup, excludedEventIds }),
+    obstacle,
+    isReady: isLoaded && obstacle === undefined,
+    latest: () => buildReport({ ...options, ...eventChoice }),
   };
 }

@@ -6,6 +6,7 @@ export const period = {
   since: 'Since {{date}} · {{step}}',
   from: 'Start date',
   to: 'End date',
+  countedTo: 'Days still to come are not counted, so the period ends on {{date}}.',
 } as const;
 
 export const patterns = {
@@ -18,45 +19,72 @@ export const patterns = {
   minutes: 'Total minutes',
   median: 'Median peak dB (reference)',
   nightEvents: 'Events 22:00–06:00',
-  nights: 'Nights affected',
-  woken: 'Nights woken',
-  byWeek: 'Events by week',
+  nightDays: 'Days with night noise',
+  woken: 'Times woken',
   hourAxis: 'Hour of day',
-  weekAxis: 'Monday to Sunday; end weeks may be partial',
   tapHint: 'Tap the chart for a value',
   busiest: 'Busiest 2 hours',
   night: '22:00–06:00',
+  hasStep: 'A step was taken',
+  change: {
+    title: 'Did it change?',
+    help: 'Events a day before and after each step. They show what you logged, and not why it changed.',
+    before: '{{count}} days before',
+    after: '{{count}} days after',
+    rate: '{{rate}} a day',
+    tooSoon: 'A comparison needs {{count}} days of the dispute on each side of a step.',
+    showAll: 'Show all steps',
+  },
 } as const;
 
 export const report = {
   title: 'Report',
   empty: 'No records in this period',
+  nothing: 'Nothing to preview',
   emptyHelp: 'Choose a longer period, or other dates.',
   noneTicked: 'Every event is unticked. Tick at least one to make a report.',
+  loading: 'Reading your records…',
+  tooLong: {
+    reporterLabel: 'Shorten the reporter label in Options to make the report.',
+    diaryName: 'Shorten your name to make the diary.',
+    diaryContact: 'Shorten your contact to make the diary.',
+    diaryAddress: 'Shorten your address to make the diary.',
+  },
+  recipient: 'Who is it for?',
+  recipients: { full: 'Management office or a committee', diary: 'Mediation center' },
+  layouts: {
+    full: 'Full report: a summary page, then each date',
+    diary: 'Diary sheet: three columns, with no dB',
+  },
   copy: 'Copy summary',
   copied: 'Summary copied',
   pdf: 'Create PDF',
   csv: 'Export CSV',
   csvHelp: 'The same rows, for a spreadsheet',
+  pageOne: 'Share page one only',
+  pageOneHelp: 'The summary, as a one-page PDF',
   summaryText: 'Complaint text',
-  summaryHelp: 'What Copy summary copies',
+  summaryHelp: 'The message for the management office',
+  requestField: 'What you ask for',
+  requestHelp:
+    'It closes page one and the complaint text. Leave it blank for the standard wording.',
   options: 'Options',
   memos: 'Include memos',
   withMemos: 'with memos',
   withoutMemos: 'no memos',
   steps: 'Include steps taken',
-  stepsHelp: 'Each step up to the end date, with its note',
-  reporter: 'Reporter label (optional)',
-  reporterHint: 'e.g. Resident of 1103',
-  reporterInvalid: 'Shorten the reporter label in Options to make the report.',
-  language: 'Report language',
-  layout: 'Layout',
-  layouts: { full: 'Full report', diary: 'Diary sheet' },
-  layoutHelp: {
-    full: 'A summary page with charts, then a table for each date.',
-    diary:
-      'Date, type and duration with no dB, and blank lines to sign, as the center’s measurement application asks. It is not the official form.',
+  stepsHelp: 'Each step up to the end date, with its note and the events a day around it',
+  withSteps: 'with steps',
+  sender: {
+    reporterLabel: 'Reporter label (optional)',
+    diaryName: 'Name',
+    diaryContact: 'Contact',
+    diaryAddress: 'Address',
   },
+  reporterHint: 'e.g. Resident of 1103',
+  details: 'Your details',
+  detailsHelp: 'They head the diary, and are remembered. A blank one prints as a line to fill in.',
+  language: 'Report language',
   review: 'Review the records',
   preview: 'Preview',
   previewHelp: 'Untick an event to leave it out.',
@@ -66,6 +94,44 @@ export const report = {
   pages: '{{count, number}} pages',
   pages_one: '1 page',
   inParts: '{{pages}} in {{parts}} files',
+  offer: {
+    text: 'Handed it in? Note it as a step, for your next filing.',
+    accept: 'Note a step',
+    decline: 'Not now',
+    note: 'Handed in: {{title}}, {{period}}',
+  },
+} as const;
+
+export const application = {
+  title: 'Measurement application',
+  help: 'Its four answers, ready to copy',
+  question: {
+    visit: 'Date of the visit',
+    since: 'Noise since the visit',
+    source: 'Main source and type',
+    hours: 'Time of day',
+  },
+  missing: {
+    visit: 'No visit is noted yet. Add it under Steps taken.',
+    since: 'The period ends before the visit. Choose a later one.',
+    source: 'Describe the source in the dispute, or give some events a type.',
+    hours: 'There are no events to tell it from.',
+  },
+  copy: 'Copy: {{question}}',
+  copied: 'Answer copied',
+} as const;
+
+export const pages = {
+  title: 'Pages',
+  view: 'View pages',
+  viewHelp: 'The PDF as it will print',
+  position: 'Page {{page, number}} of {{pages, number}}',
+  first: 'First page',
+  previous: 'Previous page',
+  next: 'Next page',
+  last: 'Last page',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
 } as const;
 
 export const share = {
@@ -76,4 +142,8 @@ export const share = {
   parts: 'Your report is in {{count}} parts',
   partsHelp: 'Each file has at most 100 pages. Share them one at a time.',
   part: 'Share part {{number}}',
+  unshared: '{{count}} parts have not been shared',
+  unshared_one: '1 part has not been shared',
+  unsharedHelp: 'If you stop now, you will have to create the PDF again to share the rest.',
+  keepSharing: 'Keep sharing',
 } as const;

@@ -9,8 +9,10 @@ export const terms: Translation<typeof english> = {
   reference: '참고용',
   notMeasured: '측정값 없음',
   events: '{{count, number}}건',
-  nights: '{{count, number}}일',
+  days: '{{count, number}}일',
+  times: '{{count, number}}회',
   minutes: '{{count, number}}분',
+  minutesAndHours: '{{count, number}}분({{hours}})',
   underMinute: '1분 미만',
   once: '1회',
   onAndOff: '간헐적',
@@ -46,7 +48,7 @@ export const terms: Translation<typeof english> = {
     neighbour: '이웃과 대화·쪽지',
     office: '관리사무소에 알림',
     building_committee: '층간소음관리위원회',
-    center: '이웃사이센터 전화 상담',
+    center: '이웃사이센터 상담·접수',
     visit: '방문 상담',
     measurement: '공식 소음 측정',
     dispute_committee: '분쟁조정위원회',
@@ -59,6 +61,7 @@ export const terms: Translation<typeof english> = {
     weekends:
       '소음의 {{percent}}%가 {{from}}~{{to}} 사이에 기록되었으며, 주로 주말에 발생했습니다.',
   },
+  change: '하루 평균: 이전 {{daysBefore}}일간 {{before}}건, 이후 {{daysAfter}}일간 {{after}}건',
   mark: {
     tapped: '수동: 들은 즉시 기록',
     manual: '수동: 나중에 입력',
@@ -66,7 +69,7 @@ export const terms: Translation<typeof english> = {
     edited: '수정됨',
     noMic: '측정값 없음',
     offset: 'dB 보정',
-    entered: '{{at}} 입력',
+    entered: '{{at}}',
     first: '최초 기록 {{at}}, {{duration}}',
   },
 };

@@ -6,7 +6,7 @@ export type Html = string & { [checked]: true };
 
 export const text = (value: string): Html => escape(value) as Html;
 
-export const join = (parts: readonly Html[], separator: '' | '\n' = ''): Html =>
+export const join = (parts: readonly Html[], separator: '' | '\n' | '\t' = ''): Html =>
   parts.join(separator) as Html;
 
 /** A template that takes no plain string, so the compiler refuses text that was not escaped. */

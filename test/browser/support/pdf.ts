@@ -21,7 +21,9 @@ const SPARE_FONTS = Object.entries({
 
 /** Runs in the page: whatever is drawn outside its page's body, or over its neighbour. */
 function findSpills() {
-  return [...document.querySelectorAll('.body, footer, footer div, .grid div, h3, dt, dd')]
+  return [
+    ...document.querySelectorAll('.body, footer, footer div, .grid, .sentence, h1, h2, h3, dt, dd'),
+  ]
     .filter(
       (box) =>
         box.scrollWidth > box.clientWidth + 1 ||

@@ -134,6 +134,7 @@ export function installReactNativeModules() {
   Linking.openSettings = () => Linking.openURL('settings');
   for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime'])
     NativeModules[`RNC${name}Picker`] = {};
+  NativeModules.RNCWebViewModule = {};
   Object.assign(NativeModules.RNCNetInfo, {
     // iOS says nothing of reachability, which is what sets the library's ping off.
     getCurrentState: async () => ({

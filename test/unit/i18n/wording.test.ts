@@ -22,7 +22,9 @@ test.each([
   [59, 'under 1 minute'],
   [89, '1 minute'],
   [90, '2 minutes'],
-  [90_000, '1,500 minutes'],
+  [7140, '119 minutes'],
+  [8100, '135 minutes (2 h 15 min)'],
+  [90_000, '1,500 minutes (25 h)'],
 ])('a total of %i s is "%s"', (seconds, text) =>
   expect(wordingFor('en').minutes(seconds)).toBe(text),
 );
