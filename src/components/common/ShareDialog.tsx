@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useShareFlow, type MakeFiles } from '@/hooks/useShareFlow';
 import { useWording } from '@/hooks/useWording';
 import { Button } from '../ui/Button';
@@ -28,16 +28,38 @@ export function ShareDialog({
     make,
     onShared,
   );
+  const [isLeaving, setLeaving] = useState(false);
+  const unshared = parts.filter((file) => !opened.includes(file)).length;
   const cancel = { title: t('action.cancel'), variant: 'secondary', onPress: onClose } as const;
   // A stray tap outside must not throw away minutes of printing.
   const busy = { onDismiss: () => undefined, onHidden };
 
+  if (isLeaving) {
+    const stay = (): void => setLeaving(false);
+    return (
+      <Dialog
+        title={t('share.unshared', { count: unshared })}
+        onDismiss={stay}
+        actions={[
+          { title: t('share.keepSharing'), variant: 'secondary', onPress: stay },
+          {
+            title: t('action.discard'),
+            variant: 'danger',
+            onPress: opened.length > 0 ? onShared : onClose,
+          },
+        ]}
+      >
+        <Text color="secondary">{t('share.unsharedHelp')}</Text>
+      </Dialog>
+    );
+  }
   if (parts.length > 0) {
+    const finish = unshared > 0 ? () => setLeaving(true) : onShared;
     return (
       <Dialog
         {...busy}
         title={t('share.parts', { count: parts.length })}
-        actions={[{ title: t('action.done'), onPress: onClose }]}
+        actions={[{ title: t('action.done'), onPress: finish }]}
       >
         <Text color="secondary">{t('share.partsHelp')}</Text>
         <ErrorBanner error={error} />
