@@ -12,6 +12,9 @@ export type WithIndex = <T>(work: (index: StoreIndex) => T | Promise<T>) => Prom
 
 const DELAYS_MS: Record<Depth, number> = { quick: 500, full: 20_000 };
 
+const isBulk = (key: string): boolean =>
+  isPart(key, 'page') || isPart(key, 'ids') || key === RESERVE_KEY;
+
 /** Gives a key the same sealed value in both copies. That is also how version 1 gains its spare. */
 async function repairKey(index: StoreIndex, key: string): Promise<void> {
   const stored = await index.store.repair(key);
@@ -33,11 +36,8 @@ async function repairKey(index: StoreIndex, key: string): Promise<void> {
  */
 export async function maintain(withIndex: WithIndex, depth: Depth, job: Job): Promise<void> {
   const { store, disputeStores } = await withIndex((index) => index);
-  const skipped = depth === 'quick' ? await store.listPaired() : new Set();
-  const keys = [...(await store.list()).keys].filter(
-    (key) =>
-      key !== RESERVE_KEY && !(skipped.has(key) && (isPart(key, 'page') || isPart(key, 'ids'))),
-  );
+  const paired = depth === 'quick' ? await store.listPaired() : new Set();
+  const keys = [...(await store.list()).keys].filter((key) => !(isBulk(key) && paired.has(key)));
   const steps = [
     ...keys.map((key) => (index: StoreIndex) => repairKey(index, key)),
     ...[...disputeStores.keys()].map((id) => async (index: StoreIndex) => {

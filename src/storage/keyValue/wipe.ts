@@ -19,21 +19,27 @@ export async function finishWipe(store: MirroredStore): Promise<void> {
   }
 }
 
+/** Returns whether either copy took the mark. */
+async function mark(store: MirroredStore): Promise<boolean> {
+  try {
+    await store.write(WIPE_KEY, encode({})).catch(() => store.write(WIPE_KEY, encode({}), 'spare'));
+    return true;
+  } catch (error) {
+    logError('recording Delete all', error);
+    return store.list().then(
+      ({ keys }) => keys.has(WIPE_KEY),
+      () => false,
+    );
+  }
+}
+
 /** Empties both copies. While `WIPE_KEY` is in either, the store opens only by finishing this. */
 export async function wipe(store: MirroredStore): Promise<void> {
-  const mark = (): Promise<boolean> =>
-    store.write(WIPE_KEY, encode({}), 'spare').then(
-      () => true,
-      (error: unknown) => {
-        logError('recording Delete all', error);
-        return false;
-      },
-    );
-  // A full store may refuse the mark until something has gone.
-  const isMarked = await mark();
+  const isMarked = await mark(store);
   try {
     await finishWipe(store);
   } catch (error) {
-    throw isMarked || (await mark()) ? error : new AppError('wipeFailed', error);
+    // A full store may refuse the mark until something has gone.
+    throw isMarked || (await mark(store)) ? error : new AppError('wipeFailed', error);
   }
 }

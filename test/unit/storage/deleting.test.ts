@@ -1,7 +1,7 @@
 import { revised } from '@/domain/record';
 import { aDispute, anEvent, aStep, DISPUTE_ID, manyEvents } from '../../support/builders';
 import { silenceErrorLog } from '../../support/faults';
-import { contentsOf, MANIFEST, storeWith } from '../../support/phoneStore';
+import { contentsOf, COPIES, MANIFEST, storeWith } from '../../support/phoneStore';
 
 silenceErrorLog();
 
@@ -113,6 +113,18 @@ describe('Delete all', () => {
         expect((await store.launch().listDisputes()).disputes).toEqual([]);
         expect(store.snapshot()).toEqual(EMPTY);
       }
+    },
+  );
+
+  test.each(COPIES)(
+    'that the %s copy refuses whole is finished at the next launch',
+    async (stuck) => {
+      const { store, repository } = await usedStore();
+      store.failsToWrite = (_key, copy) => copy === stuck;
+      await expect(repository.deleteAll()).rejects.toMatchObject({ code: 'wipeUnfinished' });
+      store.failsToWrite = () => false;
+      await store.launch().loadSettings();
+      expect(store.snapshot()).toEqual(EMPTY);
     },
   );
 
