@@ -41,7 +41,8 @@ export function patchCache<T>(
   change: (data: T) => T,
 ): void {
   // Any change to a record changes what the last backup lacks.
-  void client.invalidateQueries({ queryKey: keys.backup });
+  const backup = { queryKey: keys.backup };
+  void client.cancelQueries(backup).then(() => client.invalidateQueries(backup));
   for (const query of client.getQueryCache().findAll({ queryKey })) {
     const apply = (): void =>
       void client.setQueryData<T>(query.queryKey, (data) => data && change(data));

@@ -42,6 +42,7 @@ export const transfer = {
     date: 'date',
     kind: 'kind',
     note: 'note',
+    version: 'version number',
     exportedAt: 'date',
     disputes: 'list of disputes',
     events: 'list of events',
