@@ -5,6 +5,7 @@ import { withLargeStore } from './plugins/withLargeStore';
 import { withNoDataTransfer } from './plugins/withNoDataTransfer';
 import { withNoReleaseInternet } from './plugins/withNoReleaseInternet';
 import { withQuickActions } from './plugins/withQuickActions';
+import { withSpareCopyFolder } from './plugins/withSpareCopyFolder';
 import { terms as en } from './src/i18n/en/terms';
 import { terms as ko } from './src/i18n/ko/terms';
 import { lightPalette } from './src/theme/colors';
@@ -79,4 +80,5 @@ export default [
   withLargeStore,
   withNoDataTransfer,
   withNoReleaseInternet,
+  withSpareCopyFolder,
 ].reduce((applied, plugin) => plugin(applied), config);

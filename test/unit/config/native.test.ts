@@ -123,3 +123,9 @@ test('iOS has no background mode, and asks only for the microphone, in our words
   expect(plist).toContain(en.microphonePrompt);
   expect(read('ios/NoiseLog/Supporting/ko.lproj/InfoPlist.strings')).toContain(ko.microphonePrompt);
 });
+
+test('iOS keeps the spare copy out of iCloud before JavaScript starts', () => {
+  expect(read('ios/NoiseLog/AppDelegate.swift')).toMatch(
+    /didFinishLaunchingWithOptions launchOptions[^]*isExcludedFromBackup = true[^]*ExpoReactNativeFactory\(/,
+  );
+});
