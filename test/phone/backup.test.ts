@@ -78,3 +78,20 @@ test('a cancelled restore leaves a notice until it is finished', async () => {
   await tap('Not now');
   expect(screen.queryByText(/The restore didn’t finish/)).toBeNull();
 });
+
+test('Record reminds of 50 records in no backup, by day only, until one is made', async () => {
+  const REMINDER = 'Some records are in no backup';
+  await launch({ events: manyEvents(50) });
+  await wait(2000);
+  expect(screen.queryByText(REMINDER)).toBeNull();
+
+  jest.setSystemTime(new Date(2026, 2, 19, 9));
+  await wait(60_000);
+  await wait(2000);
+  await tap(REMINDER);
+  await tap('Save a backup');
+  await tap('Share');
+  await tap('Record');
+  await wait(2000);
+  expect(screen.queryByText(REMINDER)).toBeNull();
+});

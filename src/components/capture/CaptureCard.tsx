@@ -4,6 +4,7 @@ import { useCaptureTarget } from '@/hooks/capture/useCaptureTarget';
 import { useWording } from '@/hooks/useWording';
 import { capture, useMeasuring } from '@/stores/capture.store';
 import { size, space } from '@/theme/tokens';
+import { BackupReminder } from '../backup/BackupReminder';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
@@ -34,6 +35,7 @@ export function CaptureCard(): ReactNode {
         <Column gap="xs" style={styles.readout}>
           <Readout />
         </Column>
+        {!isMeasuring && <BackupReminder />}
       </ScrollView>
       <CaptureButton
         diameter={isTall ? size.roomyCaptureButton : size.captureButton}

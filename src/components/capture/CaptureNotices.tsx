@@ -3,6 +3,7 @@ import { isStuck } from '@/capture/drafts';
 import { useActiveDispute, useDisputes } from '@/hooks/queries/useDisputes';
 import { useWording } from '@/hooks/useWording';
 import { capture, useCaptureStore } from '@/stores/capture.store';
+import { RestoreNotice } from '../backup/RestoreNotice';
 import { UnreadableBanner } from '../common/ReadFailure';
 import { Banner } from '../ui/Banner';
 import { MicrophoneNotice } from './MicrophoneNotice';
@@ -37,6 +38,7 @@ export function CaptureNotices(): ReactNode {
     <>
       <DraftNotice />
       <UnreadableBanner count={unreadable} of="unreadableDisputes" />
+      <RestoreNotice />
       {isOpen && <MicrophoneNotice />}
     </>
   );
