@@ -27,8 +27,9 @@ export function mayNameDay({ entry, body }: Scanned, { current }: Calendar): boo
 
 /** Its length is in words that were not understood, or in the line below. */
 function mayHaveOtherLength({ entry, body, next }: Scanned, lengths: Lengths): boolean {
-  if (entry.length ?? body.times.at(0)?.to) return false;
-  if (lengths.hasUnreadNumber || UNREAD_LENGTH.test(body.left)) return true;
+  if (body.times.at(0)?.to) return false;
+  if (entry.length !== undefined) return Boolean(lengths.hasUnread);
+  if (lengths.hasUnread || UNREAD_LENGTH.test(body.left)) return true;
   if (!next || body.lengths.length > 0) return false;
   return saysWhen(next) ? tellsOfEnd(next.body.left) : next.body.lengths.length > 0;
 }

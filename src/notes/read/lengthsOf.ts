@@ -15,8 +15,8 @@ export interface Lengths extends Record<'lasted' | 'soFar' | 'ago' | 'later', nu
   isAboutOther?: boolean;
   /** Where the body gives the one sure length, which is then no part of the memo. */
   span?: Span;
-  /** It has no length, and a number that was not understood may be one. */
-  hasUnreadNumber?: boolean;
+  /** It has no length, and something that was not understood may be one. */
+  hasUnread?: boolean;
   /** What a duration cell says besides, such as "3회". */
   remark?: string;
 }
@@ -57,10 +57,15 @@ function ofCell(cell: string, ask: Ask): Lengths | undefined {
   }
   const isBare = /^[^\d-]*[\d.,~ -]*\d$/.test(cell) && hasStrayNumber(cell);
   const written = isBare ? inAskedUnit(cell, ask) : findLengths(cell);
-  const isUnread = /^-/.test(cell) || hasStrayNumber(overwrite(cell, written, LENGTH));
-  if (isUnread && !(isBare && written.length === 0)) return undefined;
+  const isUnclear = /^-/.test(cell) || hasStrayNumber(overwrite(cell, written, LENGTH));
+  if (isUnclear && !(isBare && written.length === 0)) return undefined;
   const lengths = sorted(written, false);
-  return { ...lengths, remark: lengths.lasted.length === 1 ? textWithout(cell, written) : cell };
+  const remark = lengths.lasted.length === 1 ? textWithout(cell, written) : cell;
+  return {
+    ...lengths,
+    remark,
+    hasUnread: written.length === 0 && !/\d|[회번]|once|times/i.test(cell),
+  };
 }
 
 /** The lengths that go with one of an entry's times. Undefined if its cell for them is unclear. */
@@ -83,5 +88,5 @@ export function lengthsOf({ entry, body }: Scanned, index: number, ask: Ask): Le
   const span =
     lengths.lasted.length === 1 ? own.find(({ sense }) => sense === 'lasted') : undefined;
   const tail = body.left.slice(body.left.indexOf(CLOCK));
-  return { ...lengths, span, hasUnreadNumber: mayBeBare && !bare && hasStrayNumber(tail) };
+  return { ...lengths, span, hasUnread: mayBeBare && !bare && hasStrayNumber(tail) };
 }

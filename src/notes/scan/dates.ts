@@ -23,7 +23,7 @@ const YEAR = String.raw`(?:19|20)\d\d`;
 const ORDINAL = '(?:st|nd|rd|th)';
 const FRESH = String.raw`(?<!\d|\d[:./])`;
 /** The number before this is no hour, length or count. */
-const ENDS = String.raw`(?!\d|:\d|시| 시(?![끄작])|[분초주]| (?:of )?an hour| ?[ap]\.?m\b|(?! )${COUNTED}|(?! [가-힣])${ANY_UNIT})`;
+const ENDS = String.raw`(?!\d|:\d|시| 시(?![끄작])|[분초주]| (?:of )?an hour| ?[ap]\.?m\b(?! ?\d\d?:\d)|(?! )${COUNTED}|(?! [가-힣])${ANY_UNIT})`;
 const DAY_SIGN = '(?:[일日](?!요일)| 일(?![가-힣]))';
 
 const LINE_START = pattern`^[^a-z\d가-힣]*(?:${WEEKDAY}[\s,.)]*)?(?:the )?$`;

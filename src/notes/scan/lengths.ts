@@ -69,6 +69,11 @@ const FORMS = [
     const [low, high, unit] = match.groups;
     return lengthOf(match, valueOf(low) * unitOf(unit), valueOf(high) * unitOf(unit));
   }),
+  // 1.200 s, where the point may group thousands
+  form(pattern`${FRESH}([1-9]\d?\.\d{3})(${ANY_UNIT})`, (match) => {
+    const seconds = valueOf(match.groups[0]) * unitOf(match.groups[1]);
+    return lengthOf(match, seconds * 1000, seconds);
+  }),
   // 두세 시간, a few minutes
   form(pattern`(?:\ba )?(${Object.keys(ROUGHLY).join('|')})(?: of)?(?!s)(${ANY_UNIT})`, (match) => {
     const [word = '', unit] = match.groups;

@@ -81,7 +81,7 @@ export function rowFields(columns: readonly Column[], cells: string[]): Fields |
     else if (!heading || role === 'memo' || role === 'type' || role === 'room')
       rest.push(
         withPlainDigits(withoutTextMark(cell))
-          .replace(/[^\S\n]+/g, ' ')
+          .replace(/(?:[^\S\n]|[\0-\b\x0e-\x1f])+/g, ' ')
           .trim(),
       );
     else if (!role) rest.push(`${heading}: ${value}`);

@@ -37,4 +37,4 @@ export const withoutBullet = (plain: string): string =>
   plain.replace(BULLET, '').replace(LIST_NUMBER, '');
 
 /** An empty row, a rule, or the line under a Markdown table's header. */
-export const isBlank = (plain: string): boolean => /^[\s,;|:"=_*~.#─━-]*$/.test(plain);
+export const isBlank = (plain: string): boolean => /^[\s,;|:"=_*~.#`─━-]*$/.test(plain);

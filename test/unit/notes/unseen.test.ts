@@ -11,7 +11,7 @@ function verdictOf(meant, rows, isWaiting) {
   return isWaiting || silent.length < rows.length ? 'asked' : 'read';
 }
 
-test('of 199 model-labelled lines in other styles, none is misread', async () => {
+test('of 300 model-labelled lines in other styles, none is misread', async () => {
   const lines = { read: [], asked: [], notRead: [], noEvent: [], misread: [] };
   for (const paste of pastes) {
     const labelled = paste.split('\n').map((line) => line.split(' ⇒ '));
@@ -27,5 +27,5 @@ test('of 199 model-labelled lines in other styles, none is misread', async () =>
   }
   expect(lines.misread).toEqual([]);
   const { read: sure, asked, notRead, noEvent } = lines;
-  expect([sure, asked, notRead, noEvent].map(({ length }) => length)).toEqual([76, 71, 23, 29]);
+  expect([sure, asked, notRead, noEvent].map(({ length }) => length)).toEqual([154, 84, 25, 37]);
 });
