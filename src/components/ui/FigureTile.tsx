@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Tone } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 import { radius, space } from '@/theme/tokens';
 import { Text } from './Text';
@@ -8,20 +7,19 @@ import { Text } from './Text';
 interface FigureTileProps {
   value: string;
   label: string;
-  tone?: Tone;
 }
 
 /** Two of these fill a line of a wrapping row. */
-export function FigureTile({ value, label, tone = 'accent' }: FigureTileProps): ReactNode {
+export function FigureTile({ value, label }: FigureTileProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      style={[styles.tile, { backgroundColor: colors[`${tone}Tint`] }]}
+      style={[styles.tile, { backgroundColor: colors.accentTint }]}
     >
-      <Text variant={/\d/.test(value) ? 'figure' : 'strong'} color={tone} tabular centered>
+      <Text variant={/\d/.test(value) ? 'figure' : 'strong'} color="accent" tabular centered>
         {value}
       </Text>
       <Text variant="caption" centered>
