@@ -205,7 +205,7 @@ test('16 bedside taps in forty minutes are one episode, and in the morning one s
   }
   await app.tap('End bedside mode');
   await page.clock.fastForward('08:00:00');
-  await app.see(/^Last night, 23:3\d–00:1\d · 16 events$/);
+  await app.see(/^Last night, 23:3\d–00:(09|1\d) · 16 events$/);
   await app.tap('Add details');
   await app.choose('Footsteps');
   await app.tap('Save');

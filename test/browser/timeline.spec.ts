@@ -170,7 +170,7 @@ test('a step shows in the timeline, gives a period, goes into the PDF and never 
   await app.tap('Create PDF');
   await app.tap('Share');
   const { text } = await print(context, await app.sharedReport());
-  expect(text).toMatch(/2026-03-18 Called the center\s+Asked for a visit/);
+  expect(text).toMatch(/18 Mar 2026 · Called the center\s+Asked for a visit/);
   expect(text).toMatch(/Total events\s+2 events/);
 
   await app.tab('timeline');
