@@ -44,6 +44,10 @@ function Routes(): ReactNode {
           <Stack.Screen name="disputes/[id]" options={{ title: t('dispute.editTitle') }} />
           <Stack.Screen name="events/new" options={{ title: t('event.newTitle') }} />
           <Stack.Screen name="events/[id]" options={{ title: t('event.title') }} />
+          <Stack.Screen name="events/paste" options={{ title: t('notes.title') }} />
+          <Stack.Screen name="events/review" options={{ title: t('notes.reviewTitle') }} />
+          <Stack.Screen name="events/correct" options={{ title: t('notes.correctTitle') }} />
+          <Stack.Screen name="pages" options={{ title: t('pages.title') }} />
           <Stack.Screen name="steps" options={{ title: t('steps.title') }} />
           <Stack.Screen name="help" options={{ title: t('help.title') }} />
           <Stack.Screen name="bedside" options={bedsideOptions} />

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { Dispute } from '@/domain/dispute';
 import { timingBoundsOf } from '@/domain/timingRules';
+import { readNotes } from '@/notes/readNotes';
 import { useServices } from '@/services/services';
 import { useNotesStore, type NotesDraft } from '@/stores/notes.store';
 import { logQuery } from '../queries/useLog';
@@ -19,8 +20,6 @@ export function useNotesReading(dispute: Dispute): NotesReading {
   const read: NotesReading['read'] = (changes, onRead) =>
     run(async (job) => {
       const { text, answers } = { ...useNotesStore.getState(), ...changes };
-      // Loaded here, so that launching never compiles the reader's patterns.
-      const { readNotes } = await import('@/notes/readNotes');
       const { events } = await client.fetchQuery(logQuery(repository, dispute.id, 'whole'));
       const reading = await readNotes(
         { text, answers, events, bounds: timingBoundsOf(dispute) },
