@@ -1,3 +1,4 @@
+import { AppError } from '@/domain/appError';
 import { timestampNow } from '@/domain/localTime';
 import type { Deleted } from '../repository';
 import type { DisputeStore } from './disputeStore';
@@ -73,9 +74,10 @@ export async function withoutDeleted(
   let { deletedLists } = manifest;
   for (const serial of serials) {
     const list = await readList(store, serial);
-    if (list && !idsIn(list).some((id) => saved.has(id))) continue;
-    // One that won't open goes too: if it named a saved event, it could later hide it.
-    const deleted = others(list ?? []);
+    // Kept, it could later hide a saved event. Dropped, it could let deleted ones back.
+    if (!list) throw new AppError('storeUnreadable');
+    if (!idsIn(list).some((id) => saved.has(id))) continue;
+    const deleted = others(list);
     deletedLists = deletedLists.filter((each) => each !== serial);
     if (deleted.length > 0) {
       deletedLists = [...deletedLists, await store.addPart('deleted', { deleted })];

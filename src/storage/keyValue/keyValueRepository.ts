@@ -127,7 +127,7 @@ export function createKeyValueRepository(
           const steps = withRecords(manifest.steps, stepSchema.array().parse(saved));
           if (steps.length > MAX_STEPS) throw new AppError('tooManySteps');
           steps.sort(compareSteps);
-          return withoutDeleted(store, { ...manifest, steps }, new Set(idsOf(saved)));
+          return withoutDeleted(store, { ...manifest, steps }, new Set(idsOf(saved)), []);
         }),
       ),
     deleteStep: ({ id, disputeId }) =>

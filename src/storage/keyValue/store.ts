@@ -65,9 +65,12 @@ export function guarded(store: KeyValueStore): KeyValueStore {
       error instanceof TimeoutError ? send(key, value).catch(rejectWrite) : rejectWrite(error),
     );
 
+  const keysOnTheirWay = (): string[] =>
+    [...unanswered].flatMap(([key, { latest }]) => (latest === null ? [] : key));
+
   return {
     getItem: (key) => read(() => store.getItem(key)),
-    getAllKeys: async () => (await read(() => store.getAllKeys())).concat([...unanswered.keys()]),
+    getAllKeys: async () => (await read(() => store.getAllKeys())).concat(keysOnTheirWay()),
     setItem: write,
     removeItem: (key) => write(key, null),
   };

@@ -4,7 +4,7 @@ import { logError } from '@/lib/logError';
 import { DisputeStore } from './disputeStore';
 import { decode, decodeManifest, encode, type DisputeManifest } from './format';
 import { disputeIdOf, manifestKey, RESERVE_KEY, SETTINGS_KEY, WIPE_KEY } from './keys';
-import type { MirroredStore } from './mirroredStore';
+import type { KeyList, MirroredStore } from './mirroredStore';
 import { Reserve } from './reserve';
 import { salvage } from './salvage';
 import { finishWipe } from './wipe';
@@ -29,17 +29,14 @@ export class StoreIndex {
   /** The keys of each dispute's parts. */
   private readonly parts = new Map<string, Set<string>>();
   private settings?: Settings;
+  private hasListedBoth = false;
 
   private constructor(
     readonly store: MirroredStore,
-    keys: ReadonlySet<string>,
+    listed: KeyList,
   ) {
-    this.reserve = new Reserve(store, keys.has(RESERVE_KEY));
-    keys.forEach((key) => {
-      const disputeId = disputeIdOf(key);
-      if (disputeId !== undefined) this.partsOf(disputeId).add(key);
-    });
-    this.parts.forEach((parts, disputeId) => parts.delete(manifestKey(disputeId)));
+    this.reserve = new Reserve(store, listed.keys.has(RESERVE_KEY));
+    this.addKeys(listed);
   }
 
   /** Rejects if any part of the store is from a newer version, so that nothing changes it. */
@@ -53,7 +50,7 @@ export class StoreIndex {
       // If it is in that copy, it would take what is saved from now on.
       await store.remove(WIPE_KEY).catch(skipUnreadable);
     }
-    const index = new StoreIndex(store, keys);
+    const index = new StoreIndex(store, { keys, failure });
     await Promise.all([index.loadSettings().catch(skipUnreadable), index.openAll()]);
     return index;
   }
@@ -103,8 +100,19 @@ export class StoreIndex {
 
   /** Tries each dispute that has not opened yet. Returns how many still won't. */
   async openAll(): Promise<number> {
+    // A copy that could not be listed may be the only one with some dispute.
+    if (!this.hasListedBoth) this.addKeys(await this.store.list());
     for (const id of this.parts.keys()) await this.disputeStore(id).catch(skipUnreadable);
     return this.parts.size - this.disputeStores.size;
+  }
+
+  private addKeys({ keys, failure }: KeyList): void {
+    this.hasListedBoth = !failure;
+    keys.forEach((key) => {
+      const disputeId = disputeIdOf(key);
+      if (disputeId !== undefined) this.partsOf(disputeId).add(key);
+    });
+    this.parts.forEach((parts, disputeId) => parts.delete(manifestKey(disputeId)));
   }
 
   private partsOf(disputeId: string): Set<string> {

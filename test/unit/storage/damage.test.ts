@@ -203,3 +203,14 @@ test.each(['cut off', 'unreadable'])(
     expect((await contentsOf(repository)).events).toEqual(events);
   },
 );
+
+test('a dispute that only an unlisted copy has shows once that copy answers', async () => {
+  const store = await storeWith(manyEvents(3));
+  await store.launch().saveSettings({ dbOffset: 1 });
+  store.damage(MANIFEST, () => undefined, ['main']);
+  store.failsToRead = (_key, copy) => copy === 'spare';
+  const repository = store.launch();
+  await repository.listDisputes();
+  store.failsToRead = () => false;
+  expect((await contentsOf(repository)).events).toHaveLength(3);
+});

@@ -164,3 +164,17 @@ test('a move that is cut off at any write is all or none, and can be made again 
   }
   expect(outcomes).toEqual(new Set(['400,0', '200,200']));
 });
+
+test('deletes hold through a bulk save while their list can’t be read', async () => {
+  const events = manyEvents(400);
+  const store = await storeWith(events);
+  const repository = store.launch();
+  await repository.listDisputes();
+  store.failsToRead = () => true;
+  await repository.deleteEvents(DISPUTE_ID, events);
+  await expect(repository.saveEvents(DISPUTE_ID, manyEvents(2))).rejects.toThrow('storeUnreadable');
+  const heard = anEvent();
+  await repository.saveEvent(heard);
+  store.failsToRead = () => false;
+  expect((await contentsOf(store.launch())).events).toEqual([heard]);
+});

@@ -89,3 +89,11 @@ describe('a checkpoint', () => {
     expect(await store.launch().loadCheckpoint()).toEqual({ events: [], drafts: [] });
   });
 });
+
+test('a removal that never answers leaves no empty dispute after Delete all', async () => {
+  const store = await waitOut(storeWith(manyEvents(400)));
+  const repository = store.launch();
+  store.mishap = { after: 2, repeats: 5, hangs: true };
+  await waitOut(repository.deleteAll().catch(() => repository.deleteAll()));
+  expect((await repository.listDisputes()).disputes).toEqual([]);
+});

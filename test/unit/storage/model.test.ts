@@ -110,8 +110,11 @@ class Run {
   }
 
   async act(action) {
-    if (action.kind === 'restore') await this.withFaults(action, () => this.restoreOld(action));
-    else if (action.kind === 'maintain')
+    if (action.kind === 'restore') {
+      // Nobody gets to a restore without accepting the notice, which stores the settings.
+      await this.real.saveSettings({});
+      await this.withFaults(action, () => this.restoreOld(action));
+    } else if (action.kind === 'maintain')
       await this.withFaults(action, () => this.real.maintain('full'));
     else await this.change(action);
     for (const land of action.landsHung ? this.store.hung.splice(0) : []) {
