@@ -42,9 +42,7 @@ export const NoteRow = memo(function NoteRow({ note }: { note: Note }): ReactNod
             color={ticked ? 'accent' : 'tertiary'}
           />
           <Column fill>
-            <Text variant="strong" tabular>
-              {startText(timings, words) || t('notes.unknownStart')}
-            </Text>
+            <Text variant="strong">{startText(timings, words) || t('notes.unknownStart')}</Text>
             <Text variant="note" color="secondary" numberOfLines={2}>
               {[...new Set([...facts, memo])].filter(Boolean).join(' · ')}
             </Text>
