@@ -9,6 +9,7 @@ import { withSpareCopyFolder } from './plugins/withSpareCopyFolder';
 import { terms as en } from './src/i18n/en/terms';
 import { terms as ko } from './src/i18n/ko/terms';
 import { lightPalette } from './src/theme/colors';
+import { font } from './src/theme/tokens';
 
 const ID = 'app.noiselog';
 const backgroundColor = lightPalette.header;
@@ -56,6 +57,7 @@ const config: ExpoConfig = {
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-audio', { microphonePermission: en.microphonePrompt, enableBackgroundPlayback: false }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor }],
+    ['expo-font', { fonts: Object.values(font).map((name) => `./assets/fonts/${name}.otf`) }],
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
     '@react-native-community/datetimepicker',
   ],

@@ -1,7 +1,1 @@
-const { resolve } = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-
-const config = getDefaultConfig(module.path);
-config.watchFolders = [resolve(module.path, '..')];
-
-module.exports = config;
+module.exports = require('../metro.base')(module.path);

@@ -9,12 +9,14 @@ declare module 'i18next' {
   }
 }
 
+export const CATALOGUES = { en: { ...en }, ko: { ...ko } satisfies Translation<typeof en> };
+
 export const i18n = createInstance();
 
 void i18n.init({
   resources: {
-    en: { translation: { ...en } },
-    ko: { translation: { ...ko } satisfies Translation<typeof en> },
+    en: { translation: CATALOGUES.en },
+    ko: { translation: CATALOGUES.ko },
   },
   lng: 'en',
   fallbackLng: false,
@@ -24,6 +26,7 @@ void i18n.init({
 });
 
 // Both languages group digits alike. i18next's own formatter builds a new one for each count.
-const numbers = new Intl.NumberFormat('en');
-export const formatNumber = (value: number): string => numbers.format(value);
+let numbers: Intl.NumberFormat | undefined;
+export const formatNumber = (value: number): string =>
+  (numbers ??= new Intl.NumberFormat('en')).format(value);
 i18n.services.formatter?.add('number', formatNumber);

@@ -11,7 +11,7 @@ import type { Period } from '@/domain/period';
 import type { Language } from '@/domain/settings';
 import type { Translation } from './catalogue';
 import type * as en from './en';
-import { formatNumber, i18n } from './i18n';
+import { CATALOGUES, formatNumber, i18n } from './i18n';
 
 const HOURS_FROM_MINUTES = 120;
 const DAY_SEC = 86_400;
@@ -66,7 +66,7 @@ export const hourLabel = (hour: number): string => `${twoDigits(hour > 24 ? hour
 function createWording(language: Language): Wording {
   const t = i18n.getFixedT(language);
   const locale = language === 'ko' ? ko : enUS;
-  const terms = t('terms', { returnObjects: true });
+  const terms: Wording['terms'] = CATALOGUES[language].terms;
   const { unit, dateFormat, type } = terms;
   const dates: Record<string, string> = {};
   const date = (key: DateKey, style: DateStyle = 'full'): string =>

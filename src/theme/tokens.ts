@@ -29,7 +29,7 @@ export const shadow = {
   floating: '0 4px 12px rgba(15, 23, 42, 0.3)',
 } as const;
 
-/** Each weight is its own family, since Android does not pick weights of a loaded font. */
+/** Android finds a built-in font by its file's name and iOS by its PostScript name. These are both. */
 export const font = {
   regular: 'Pretendard-Regular',
   semiBold: 'Pretendard-SemiBold',

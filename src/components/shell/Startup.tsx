@@ -1,11 +1,10 @@
-import { useFonts } from 'expo-font';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { useDisputesQuery } from '@/hooks/queries/useDisputes';
 import { useSettingsQuery } from '@/hooks/queries/useSettings';
 import { bestEffort } from '@/lib/bestEffort';
 import { useServices } from '@/services/services';
-import { fontFiles } from '@/theme/fonts';
 import { useTheme } from '@/theme/theme';
 import { ReadFailure } from '../common/ReadFailure';
 import { Column } from '../ui/Layout';
@@ -16,12 +15,12 @@ bestEffort(preventAutoHideAsync(), 'Holding the splash screen');
 export function Startup({ children }: { children: ReactNode }): ReactNode {
   const { files } = useServices();
   const { colors } = useTheme();
-  const [hasFonts, fontError] = useFonts(fontFiles);
   const settings = useSettingsQuery();
   const disputes = useDisputesQuery();
-  const isWaiting = settings.isPending || disputes.isPending || !(hasFonts || fontError);
+  const isWaiting = settings.isPending || disputes.isPending;
   const error = settings.error ?? disputes.error;
 
+  useEffect(() => bestEffort(Ionicons.loadFont(), 'Loading the icons'), []);
   // Not straight after sharing: on Android the receiver may read the file later.
   useEffect(() => bestEffort(files.clearTemporary(), 'Clearing temporary files'), [files]);
   useEffect(() => {

@@ -124,6 +124,11 @@ test('iOS has no background mode, and asks only for the microphone, in our words
   expect(read('ios/NoiseLog/Supporting/ko.lproj/InfoPlist.strings')).toContain(ko.microphonePrompt);
 });
 
+test('the typeface is built into both apps', () => {
+  expect(read('ios/NoiseLog/Info.plist')).toMatch(/UIAppFonts[^]*Pretendard-SemiBold\.otf/);
+  expect(read('android/app/src/main/assets/fonts/Pretendard-SemiBold.otf')).toMatch(/^OTTO/);
+});
+
 test('iOS keeps the spare copy out of iCloud before JavaScript starts', () => {
   expect(read('ios/NoiseLog/AppDelegate.swift')).toMatch(
     /didFinishLaunchingWithOptions launchOptions[^]*isExcludedFromBackup = true[^]*ExpoReactNativeFactory\(/,
