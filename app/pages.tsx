@@ -3,5 +3,5 @@ import { WithRecords } from '@/components/common/WithRecords';
 import { PageViewer } from '@/components/report/PageViewer';
 
 export default function PagesRoute(): ReactNode {
-  return <WithRecords firstSpan="month" view={PageViewer} />;
+  return <WithRecords view={PageViewer} />;
 }

@@ -3,5 +3,5 @@ import { WithRecords } from '@/components/common/WithRecords';
 import { StepList } from '@/components/steps/StepList';
 
 export default function StepsRoute(): ReactNode {
-  return <WithRecords firstSpan="today" view={StepList} />;
+  return <WithRecords view={StepList} />;
 }

@@ -3,5 +3,5 @@ import { WithRecords } from '@/components/common/WithRecords';
 import { Patterns } from '@/components/patterns/Patterns';
 
 export default function PatternsRoute(): ReactNode {
-  return <WithRecords firstSpan="month" view={Patterns} />;
+  return <WithRecords view={Patterns} />;
 }

@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 import { AnnotateSheet } from '@/components/capture/AnnotateSheet';
 import { CaptureCard } from '@/components/capture/CaptureCard';
 import { DisputeBar } from '@/components/capture/DisputeBar';
-import { Page } from '@/components/common/Page';
+import { PlainPage } from '@/components/common/Page';
 import { useOpenDraft } from '@/stores/capture.store';
 
 export default function RecordRoute(): ReactNode {
   const draft = useOpenDraft();
   return (
     <>
-      <Page inTab>
+      <PlainPage>
         <DisputeBar />
         <CaptureCard />
-      </Page>
+      </PlainPage>
       {draft && <AnnotateSheet key={draft.eventId} draft={draft} />}
     </>
   );

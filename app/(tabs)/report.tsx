@@ -3,5 +3,5 @@ import { WithRecords } from '@/components/common/WithRecords';
 import { ReportPage } from '@/components/report/ReportPage';
 
 export default function ReportRoute(): ReactNode {
-  return <WithRecords firstSpan="month" view={ReportPage} />;
+  return <WithRecords view={ReportPage} />;
 }

@@ -3,5 +3,5 @@ import { WithRecords } from '@/components/common/WithRecords';
 import { Timeline } from '@/components/timeline/Timeline';
 
 export default function TimelineRoute(): ReactNode {
-  return <WithRecords firstSpan="today" view={Timeline} />;
+  return <WithRecords view={Timeline} />;
 }

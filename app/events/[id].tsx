@@ -14,5 +14,5 @@ function EventDetail({ records: { dispute, log } }: RecordsProps): ReactNode {
 }
 
 export default function EventRoute(): ReactNode {
-  return <WithRecords firstSpan="today" view={EventDetail} />;
+  return <WithRecords view={EventDetail} />;
 }

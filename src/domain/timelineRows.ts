@@ -22,6 +22,8 @@ export type TimelineRow = LogRow | EpisodeCard;
 
 export const isCard = (row: TimelineRow): row is EpisodeCard => 'episode' in row;
 
+export const keyOfRow = (row: TimelineRow): string => (isDay(row) ? row.date : row.id);
+
 export interface TimelineRows {
   rows: TimelineRow[];
   dayIndices: number[];

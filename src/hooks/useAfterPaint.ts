@@ -1,14 +1,21 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 /**
- * Follows a value once the frame that shows the tap has been drawn. `useDeferredValue` alone may
- * start its work before that frame, and a pass over a long log can't be interrupted.
+ * Follows a value once the frame that shows the tap has been drawn. `useDeferredValue` may start
+ * before that frame, and may pause mid-render, when FlashList has dropped rows that a scroll needs.
  */
 export function useAfterPaint<T>(value: T, initial: T = value): T {
-  const [settled, setSettled] = useState(initial);
+  const [painted, setPainted] = useState(initial);
   useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setSettled(value)));
-    return () => cancelAnimationFrame(frame);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setPainted(value))));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
   }, [value]);
-  return settled;
+  return painted;
 }
+
+/** False for the first frame, so that what starts below the screen's edge can wait. */
+export const useIsPainted = (): boolean => useAfterPaint(true, false);

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { resolvePeriod, type Period, type PeriodChoice } from '@/domain/period';
-import type { DisputeRecords } from './queries/useLog';
+import type { DisputeRecords } from './queries/useDisputeRecords';
 import { useToday } from './useToday';
 
 /** The chosen dates, and whether all of their events have been read yet. */

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { usePrefetchRecords } from '@/hooks/queries/useDisputeRecords';
 import { useActiveDispute } from '@/hooks/queries/useDisputes';
 import { useTodayCount } from '@/hooks/queries/useTodayCount';
 import { useWording } from '@/hooks/useWording';
@@ -12,6 +13,7 @@ import { Text } from '../ui/Text';
 function TodayCount({ disputeId }: { disputeId: string }): ReactNode {
   const { t } = useWording();
   const count = useTodayCount(disputeId);
+  usePrefetchRecords(count === undefined ? undefined : disputeId);
   return (
     <Text variant="strong" color="secondary" tabular style={styles.count}>
       {count !== undefined && t('record.today', { count })}

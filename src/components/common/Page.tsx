@@ -1,6 +1,6 @@
 import { HeaderHeightContext } from 'expo-router/react-navigation';
 import { use, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme/theme';
@@ -50,6 +50,11 @@ export function FixedPage({ actions, inTab, children }: PageProps): ReactNode {
   );
 }
 
+const useContentStyle = (): StyleProp<ViewStyle> => [
+  styles.content,
+  !useIsTallScreen() && styles.tight,
+];
+
 export function Page({
   children,
   submitCount,
@@ -57,13 +62,23 @@ export function Page({
 }: PageProps & { submitCount?: number }): ReactNode {
   return (
     <FixedPage {...page}>
-      <FormScrollView
-        submitCount={submitCount}
-        contentContainerStyle={[styles.content, !useIsTallScreen() && styles.tight]}
-      >
+      <FormScrollView submitCount={submitCount} contentContainerStyle={useContentStyle()}>
         {children}
       </FormScrollView>
     </FixedPage>
+  );
+}
+
+/** A tab with no field, which is spared the cost of following the keyboard. */
+export function PlainPage({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useContentStyle()}
+    >
+      {children}
+    </ScrollView>
   );
 }
 

@@ -4,6 +4,8 @@ import { View, type ViewProps } from 'react-native';
 
 // Left on, a new top row would stay hidden above the visible ones.
 const FOLLOW_TOP = { disabled: true };
+/** How far beyond the screen rows are mounted. It is FlashList's own choice on a phone. */
+const DRAW_DISTANCE = 250;
 
 /** A row's size can arrive after it was recycled, and the old row's handler would then throw. */
 function Cell({ onLayout, ...props }: ViewProps): ReactNode {
@@ -19,6 +21,7 @@ export function RecyclingList<Row>(
   return (
     <FlashList
       CellRendererComponent={Cell}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={FOLLOW_TOP}
       keyboardShouldPersistTaps="handled"
       {...props}

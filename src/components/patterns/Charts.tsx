@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { Analysis } from '@/domain/analysis';
 import { isInWindow, isNightHour } from '@/domain/pattern';
 import type { Step } from '@/domain/step';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
+import { useIsPainted } from '@/hooks/useAfterPaint';
 import { useWording } from '@/hooks/useWording';
 import { Card } from '../ui/Card';
 import { FigureTile } from '../ui/FigureTile';
@@ -53,8 +53,7 @@ export function Charts(props: ChartsProps): ReactNode {
   const words = useWording();
   const { t } = words;
   const { figures } = props.analysis;
-  // What starts below the screen's edge waits for the first draw.
-  const isDrawn = useAfterPaint(true, false);
+  const isPainted = useIsPainted();
   const { pattern } = figures;
   const hours = figures.byHour.map((count, hour) => ({
     name: words.hour(hour),
@@ -75,7 +74,7 @@ export function Charts(props: ChartsProps): ReactNode {
           ]}
         />
       </Card>
-      {isDrawn && <LowerCharts {...props} />}
+      {isPainted && <LowerCharts {...props} />}
     </>
   );
 }

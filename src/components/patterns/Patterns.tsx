@@ -8,7 +8,7 @@ import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { usePeriod } from '@/hooks/usePeriod';
 import { useWording } from '@/hooks/useWording';
 import { showRecord } from '@/lib/navigation';
-import { Page } from '../common/Page';
+import { PlainPage } from '../common/Page';
 import { UnreadableBanner } from '../common/ReadFailure';
 import { StatusMessage, Spinner } from '../common/StatusMessage';
 import type { RecordsProps } from '../common/WithRecords';
@@ -58,7 +58,7 @@ export function Patterns({ records }: RecordsProps): ReactNode {
   // The chip shows at once; the charts follow.
   const settled = useAfterPaint(isLoaded ? period : undefined);
   return (
-    <Page inTab>
+    <PlainPage>
       <PeriodPicker choice={choice} period={period} steps={steps} onChange={setChoice} />
       <UnreadableBanner count={log.unreadable} />
       {settled ? (
@@ -67,6 +67,6 @@ export function Patterns({ records }: RecordsProps): ReactNode {
         <Spinner />
       )}
       <ChangeCard records={records} />
-    </Page>
+    </PlainPage>
   );
 }

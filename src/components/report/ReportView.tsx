@@ -1,6 +1,9 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { NoiseEvent } from '@/domain/event';
+import type { LogRow } from '@/domain/timeline';
+import { useIsPainted } from '@/hooks/useAfterPaint';
 import { useLastKnown } from '@/hooks/useLastKnown';
 import { usePeriod } from '@/hooks/usePeriod';
 import { useWording } from '@/hooks/useWording';
@@ -12,7 +15,6 @@ import { UnreadableBanner } from '../common/ReadFailure';
 import { StatusMessage, Spinner } from '../common/StatusMessage';
 import type { RecordsProps } from '../common/WithRecords';
 import { PeriodPicker } from '../patterns/PeriodPicker';
-import type { LogListRef } from '../timeline/LogList';
 import { Column } from '../ui/Layout';
 import type { ReportExport } from './ExportDialog';
 import { PreviewIntro } from './PreviewIntro';
@@ -45,7 +47,7 @@ interface ReportViewProps extends RecordsProps {
 export const ReportView = memo(function ReportView(props: ReportViewProps): ReactNode {
   const { records, report, events, disabled, onExport } = props;
   const { t } = useWording();
-  const list = useRef<LogListRef>(null);
+  const list = useRef<FlashListRef<LogRow>>(null);
   const intro = useRef<View>(null);
   const showPreview = (): void =>
     intro.current?.measure((_x, offset) =>
@@ -57,6 +59,7 @@ export const ReportView = memo(function ReportView(props: ReportViewProps): Reac
   };
   // The menu stays, with whatever is unfolded in it, while older events are being read.
   const lastReport = useLastKnown(report);
+  const preview = useIsPainted() ? report : undefined;
 
   const header = (
     <Column gap="md" style={styles.header}>
@@ -80,14 +83,14 @@ export const ReportView = memo(function ReportView(props: ReportViewProps): Reac
         />
       )}
       {!report && <Spinner />}
-      {report && events.length > 0 && (
+      {preview && events.length > 0 && (
         <View ref={intro} collapsable={false}>
-          <PreviewIntro report={report} />
+          <PreviewIntro report={preview} />
         </View>
       )}
     </Column>
   );
-  return <PreviewList ref={list} events={events} report={report} header={header} />;
+  return <PreviewList ref={list} events={events} report={preview} header={header} />;
 });
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { memo, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { NoiseEvent } from '@/domain/event';
 import { eventsIn, type EventLog } from '@/domain/log';
@@ -7,6 +8,7 @@ import type { Step } from '@/domain/step';
 import { isDay, isEvent } from '@/domain/timeline';
 import {
   isCard,
+  keyOfRow,
   rowOfDate,
   type EpisodeCard,
   type TimelineRow,
@@ -14,26 +16,48 @@ import {
 } from '@/domain/timelineRows';
 import type { ScrollTarget } from '@/hooks/timeline/useTimelineView';
 import { size, space } from '@/theme/tokens';
+import { RecyclingList } from '../common/RecyclingList';
 import { Spinner } from '../common/StatusMessage';
 import { StepRow } from '../steps/StepRow';
+import { Column } from '../ui/Layout';
+import type { CardSlice } from './cardSlices';
 import { DayHeading } from './DayHeading';
 import { EpisodeHeading } from './EpisodeHeading';
 import { EventRow } from './EventRow';
-import { LogList, type LogListRef } from './LogList';
+import { PinnedDay, type PinnedDayRef } from './PinnedDay';
+import { SteppedScrollView } from './SteppedScrollView';
 
 /** A saved row stops this far down the screen, clear of the date's heading and the toast. */
 const SAVED_ROW_POSITION = 0.4;
 
+/** FlashList would fill the first screen two rows at a time, measuring after each. */
+const FIRST_ROWS = 12;
+
 const openEvent = ({ id }: NoiseEvent): void =>
   router.navigate({ pathname: '/events/[id]', params: { id } });
 
-function scrollTo(list: LogListRef<TimelineRow>, rows: TimelineRow[], target: ScrollTarget): void {
+function scrollTo(
+  list: FlashListRef<TimelineRow>,
+  rows: TimelineRow[],
+  target: ScrollTarget,
+): void {
   const { eventId, date } = target;
   if (eventId) {
     const index = rows.findIndex((row) => isEvent(row) && row.id === eventId);
     void list.scrollToIndex({ index, viewPosition: SAVED_ROW_POSITION, animated: false });
   } else if (date) void list.scrollToIndex({ index: rowOfDate(rows, date), animated: false });
   else list.scrollToOffset({ offset: 0, animated: false });
+}
+
+function sliceOf(event: NoiseEvent, { cards }: TimelineRows): CardSlice {
+  const card = cards.get(event);
+  if (!card) return 'whole';
+  return card.shown.at(-1) === event ? 'last' : 'middle';
+}
+
+function kindOf(row: TimelineRow, rows: TimelineRows): string {
+  if (isEvent(row)) return rows.cards.has(row) ? 'inEpisode' : 'event';
+  return isDay(row) ? 'day' : isCard(row) ? 'episode' : 'step';
 }
 
 function tickOf({ shown }: EpisodeCard, selection: ReadonlySet<string>): boolean | 'mixed' {
@@ -59,16 +83,18 @@ interface TimelineListProps {
 export const TimelineList = memo(function TimelineList(props: TimelineListProps): ReactNode {
   const { rows, log, target, highlightedId, selection, empty, onToggle } = props;
   const isWhole = log.since === null;
-  const list = useRef<LogListRef<TimelineRow>>(null);
+  const list = useRef<FlashListRef<TimelineRow>>(null);
+  const pinned = useRef<PinnedDayRef>(null);
+  const pinDay = (offset?: number): void => pinned.current?.follow(offset);
   const reached = useRef<ScrollTarget>(undefined);
   const toggleEvent = useCallback((event: NoiseEvent) => onToggle([event]), [onToggle]);
   const toggleCard = useCallback(({ shown }: EpisodeCard) => onToggle(shown), [onToggle]);
 
-  const goToTarget = (): void => {
+  useEffect(() => {
     if (!list.current || !target || target === reached.current) return;
     reached.current = target;
     scrollTo(list.current, rows.rows, target);
-  };
+  }, [rows, target]);
 
   const renderRow = ({ item }: { item: TimelineRow }): ReactElement => {
     if (isDay(item)) {
@@ -87,11 +113,10 @@ export const TimelineList = memo(function TimelineList(props: TimelineListProps)
     }
     if (!isEvent(item))
       return <StepRow step={item} onPress={props.onOpenStep} style={styles.step} />;
-    const card = rows.cards.get(item);
     return (
       <EventRow
         event={item}
-        slice={card ? (card.shown.at(-1) === item ? 'last' : 'middle') : 'whole'}
+        slice={sliceOf(item, rows)}
         checked={selection?.has(item.id)}
         isHighlighted={item.id === highlightedId}
         onPress={selection ? toggleEvent : openEvent}
@@ -101,18 +126,24 @@ export const TimelineList = memo(function TimelineList(props: TimelineListProps)
   };
 
   return (
-    <LogList
-      ref={list}
-      data={rows.rows}
-      stickyHeaderIndices={rows.dayIndices}
-      renderItem={renderRow}
-      onRows={goToTarget}
-      onEndReached={props.onNearEnd}
-      onEndReachedThreshold={3}
-      ListEmptyComponent={isWhole && log.unreadable === 0 ? empty : null}
-      ListFooterComponent={isWhole ? null : Spinner}
-      contentContainerStyle={styles.content}
-    />
+    <Column fill>
+      <RecyclingList
+        keyExtractor={keyOfRow}
+        getItemType={(row) => kindOf(row, rows)}
+        ref={list}
+        data={rows.rows}
+        renderScrollComponent={SteppedScrollView}
+        overrideProps={{ onOffset: pinDay, initialDrawBatchSize: FIRST_ROWS }}
+        onCommitLayoutEffect={pinDay}
+        renderItem={renderRow}
+        onEndReached={props.onNearEnd}
+        onEndReachedThreshold={3}
+        ListEmptyComponent={isWhole && log.unreadable === 0 ? empty : null}
+        ListFooterComponent={isWhole ? null : Spinner}
+        contentContainerStyle={styles.content}
+      />
+      <PinnedDay ref={pinned} list={list} rows={rows} renderRow={renderRow} />
+    </Column>
   );
 });
 

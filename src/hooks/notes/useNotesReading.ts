@@ -4,7 +4,7 @@ import { timingBoundsOf } from '@/domain/timingRules';
 import { readNotes } from '@/notes/readNotes';
 import { useServices } from '@/services/services';
 import { useNotesStore, type NotesDraft } from '@/stores/notes.store';
-import { logQuery } from '../queries/useLog';
+import { logQuery } from '../queries/logQuery';
 import { useJob, type JobRunner } from '../useJob';
 
 interface NotesReading extends Pick<JobRunner, 'progress' | 'error'> {
@@ -20,7 +20,7 @@ export function useNotesReading(dispute: Dispute): NotesReading {
   const read: NotesReading['read'] = (changes, onRead) =>
     run(async (job) => {
       const { text, answers } = { ...useNotesStore.getState(), ...changes };
-      const { events } = await client.fetchQuery(logQuery(repository, dispute.id, 'whole'));
+      const { events } = await client.fetchQuery(logQuery(repository, dispute.id));
       const reading = await readNotes(
         { text, answers, events, bounds: timingBoundsOf(dispute) },
         job,

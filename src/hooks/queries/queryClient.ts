@@ -1,9 +1,6 @@
 import { QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { logError } from '@/lib/logError';
 
-/** How much of a log a query holds. The smaller two let a screen open before the rest is read. */
-export type LogSpan = 'today' | 'month' | 'whole';
-
 export const keys = {
   settings: ['settings'],
   disputes: ['disputes'],
@@ -13,7 +10,6 @@ export const keys = {
   steps: (id: string): QueryKey => ['dispute', id, 'steps'],
   count: (id: string): QueryKey => ['dispute', id, 'count'],
   logs: (id: string): QueryKey => ['dispute', id, 'log'],
-  log: (id: string, span: LogSpan): QueryKey => ['dispute', id, 'log', span],
 };
 
 /** Only this app writes the store, so what was read stays true until a write patches it. */

@@ -3,7 +3,7 @@ import type { NoiseEvent } from '@/domain/event';
 import type { EventLog } from '@/domain/log';
 import { useServices } from '@/services/services';
 import type { Repository } from '@/storage/repository';
-import { logQuery } from './useLog';
+import { logQuery, RECORD_DAYS } from './logQuery';
 
 // Both read the whole log only for an event that is not among the newest.
 
@@ -17,17 +17,17 @@ export async function findEvent(
   eventId: string,
 ): Promise<NoiseEvent | undefined> {
   return (
-    eventIn(await client.ensureQueryData(logQuery(repository, disputeId, 'today')), eventId) ??
-    eventIn(await client.ensureQueryData(logQuery(repository, disputeId, 'whole')), eventId)
+    eventIn(await client.ensureQueryData(logQuery(repository, disputeId, RECORD_DAYS)), eventId) ??
+    eventIn(await client.ensureQueryData(logQuery(repository, disputeId)), eventId)
   );
 }
 
 export function useEvent(disputeId: string, eventId: string): NoiseEvent | undefined {
   const { repository } = useServices();
-  const recent = useQuery(logQuery(repository, disputeId, 'today'));
+  const recent = useQuery(logQuery(repository, disputeId, RECORD_DAYS));
   const found = eventIn(recent.data, eventId);
   const whole = useQuery({
-    ...logQuery(repository, disputeId, 'whole'),
+    ...logQuery(repository, disputeId),
     enabled: recent.isSuccess && !found,
   });
   return found ?? eventIn(whole.data, eventId);

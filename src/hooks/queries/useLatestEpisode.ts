@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { episodesOf, type Episode } from '@/domain/episodes';
 import type { EventLog } from '@/domain/log';
 import { useServices } from '@/services/services';
-import { logQuery } from './useLog';
+import { logQuery, RECORD_DAYS } from './logQuery';
 
 interface Latest {
   episode?: Episode;
@@ -18,10 +18,13 @@ function latestOf({ events, since }: EventLog): Latest {
 /** Undefined while it is being read, and for an empty log. */
 export function useLatestEpisode(disputeId: string): Episode | undefined {
   const { repository } = useServices();
-  const recent = useQuery({ ...logQuery(repository, disputeId, 'today'), select: latestOf }).data;
+  const recent = useQuery({
+    ...logQuery(repository, disputeId, RECORD_DAYS),
+    select: latestOf,
+  }).data;
   const isCut = Boolean(recent?.mayBeCut);
   const whole = useQuery({
-    ...logQuery(repository, disputeId, isCut ? 'whole' : 'today'),
+    ...logQuery(repository, disputeId, isCut ? undefined : RECORD_DAYS),
     select: latestOf,
   }).data;
   return whole?.episode;

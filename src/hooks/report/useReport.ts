@@ -11,7 +11,7 @@ import {
 } from '@/report/model';
 import { readSender } from '@/report/sender';
 import { useReportChoice, useReportStore } from '@/stores/report.store';
-import type { DisputeRecords } from '../queries/useLog';
+import type { DisputeRecords } from '../queries/useDisputeRecords';
 import { useSettings } from '../queries/useSettings';
 import { useAfterPaint } from '../useAfterPaint';
 import { usePeriod } from '../usePeriod';
@@ -63,8 +63,12 @@ export function useReport(records: DisputeRecords): ReportFlow {
   );
 
   // A tick or a chip shows at once; the totals follow.
-  const shownChoice = useAfterPaint(isLoaded ? eventChoice : undefined);
-  const shownOptions = useAfterPaint(options);
+  const [shownChoice, shownOptions] = useAfterPaint(
+    useMemo(
+      () => [isLoaded ? eventChoice : undefined, options] as const,
+      [isLoaded, eventChoice, options],
+    ),
+  );
   const ticked = useMemo(() => shownChoice && analyseTicked(shownChoice), [shownChoice]);
   const report = useMemo(() => ticked && reportOf(ticked, shownOptions), [ticked, shownOptions]);
   const { events: log, period: dates } = shownChoice ?? {};

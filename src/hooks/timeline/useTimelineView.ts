@@ -11,7 +11,7 @@ import {
 } from '@/domain/timeline';
 import { timelineRows, type TimelineRows } from '@/domain/timelineRows';
 import { textMatcher } from '@/lib/search';
-import type { DisputeRecords } from '../queries/useLog';
+import type { DisputeRecords } from '../queries/useDisputeRecords';
 import { useAfterPaint } from '../useAfterPaint';
 import { useRevealedEvent } from './useRevealedEvent';
 
