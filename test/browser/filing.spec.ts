@@ -77,6 +77,16 @@ test.describe(() => {
     await expect(app.role('dialog')).toBeHidden();
   });
 
+  test('the preview scrolls on to its last event', async ({ app, page }) => {
+    await app.beginWith({ events: manyEvents(450, (index) => ({ type: index === 449 ? 'pet' : null })) });
+    await app.tab('report');
+    await app.choose('All');
+    await expect(async () => {
+      await page.mouse.wheel(0, 20_000);
+      await expect(app.role('checkbox', /Pet/)).toBeVisible({ timeout: 300 });
+    }).toPass();
+  });
+
   test('choices belong to one dispute', async ({ app }) => {
     const disputes = [aDispute({ name: 'Above' }), aDispute({ id: 'other', name: 'Next door' })];
     await app.beginWith({

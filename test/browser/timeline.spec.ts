@@ -180,3 +180,14 @@ test('a step shows in the timeline, gives a period, goes into the PDF and never 
   await expect(app.role('dialog')).toHaveCount(0);
   await expect(app.text('Asked for a visit')).toBeHidden();
 });
+
+test('the date of the rows in view stays at the top', async ({ app, page }) => {
+  const startedAt = (index) => `2026-03-${index < 30 ? 16 : 17}T22:${20 + (index % 30)}:00+09:00`;
+  await app.beginWith({ events: manyEvents(60, (index) => ({ startedAt: startedAt(index) })) });
+  await app.tab('timeline');
+  await app.rows().first().hover();
+  for (const [distance, date] of [[700, 'Tue, 17 Mar 2026'], [1200, 'Mon, 16 Mar 2026']]) {
+    await page.mouse.wheel(0, distance);
+    await expect(page.locator('[aria-hidden]').getByText(date)).toBeInViewport();
+  }
+});

@@ -30,6 +30,9 @@ export async function tourNotes(app: App, look: Look) {
   await look('paste');
   await app.field(t('notes.field')).fill(NOTES[t.lng].join('\n'));
   await look('pasted');
+  await app.tap(t('notes.clear'));
+  await look('clear');
+  await app.tap(t('action.keepEditing'));
   await app.tap(t('notes.review'));
   await app.see(t('notes.question.halfDay'));
   await look('review');

@@ -46,6 +46,10 @@ export async function tourBedside(app: App, look: Look) {
   await page.goto('/?sample=500&meter=denied');
   await app.tap(t('bedside.title'));
   await look('bedside-denied');
+  await page.context().clearPermissions();
+  await page.goto('/?sample=500&meter=microphone');
+  await app.see(t('microphone.allow'));
+  await look('microphone-offer');
 }
 
 export async function tourFailedSave(app: App, look: Look) {
@@ -61,6 +65,9 @@ export async function tourFailedSave(app: App, look: Look) {
   await app.tap(t('record.heard'));
   await app.see(t('sheet.later'));
   await look('not-saved');
+  await app.tap(t('action.discard'));
+  await look('discard-event');
+  await app.tap(t('action.cancel'));
   await app.tap(t('sheet.later'));
   await look('put-aside');
 }

@@ -25,6 +25,9 @@ export async function tourTimeline(app: App, look: Look) {
   await app.tap(t('timeline.stopSelecting'));
   await app.role('checkbox', t('terms.type.impact')).click();
   await look('filtered');
+  await app.field(t('timeline.search')).fill('zzz');
+  await app.see(t('timeline.noMatch'));
+  await look('no-match');
 }
 
 export async function tourEpisode(app: App, look: Look) {
@@ -55,4 +58,8 @@ export async function tourEvent(app: App, look: Look) {
   await app.tap(t('timeline.add'));
   await look('past-event');
   await look('past-event-details', t('event.duration'));
+  await app.choose(t('terms.type.pet'));
+  await app.tap(t('action.back'));
+  await app.see(t('state.leave'));
+  await look('leave');
 }
