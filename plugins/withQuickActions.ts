@@ -18,20 +18,18 @@ export const APP_DELEGATE_PATCHES: readonly Patch[] = [
     anchor: /^import React$/,
     newSrc: 'internal import ExpoQuickActions',
   },
-  // With scenes, the action that starts the app is not in the launch options that the library reads.
+  // With scenes, the action that starts the app comes here before JavaScript listens, and not in the
+  // launch options that the library reads. A restored scene would skip `configurationForConnecting`.
   {
     tag: 'quick-actions-launch',
     anchor: /^class AppDelegate:/,
-    newSrc: `  @objc(application:configurationForConnectingSceneSession:options:)
-  func application(
+    newSrc: `  public override func application(
     _ application: UIApplication,
-    configurationForConnecting session: UISceneSession,
-    options: UIScene.ConnectionOptions
-  ) -> UISceneConfiguration {
-    if let item = options.shortcutItem {
-      _ = ExpoQuickActionsAppDelegate().application(application, didFinishLaunchingWithOptions: [.shortcutItem: item])
-    }
-    return UISceneConfiguration(name: "Default Configuration", sessionRole: session.role)
+    performActionFor shortcutItem: UIApplicationShortcutItem,
+    completionHandler: @escaping (Bool) -> Void
+  ) {
+    _ = ExpoQuickActionsAppDelegate().application(application, didFinishLaunchingWithOptions: [.shortcutItem: shortcutItem])
+    super.application(application, performActionFor: shortcutItem, completionHandler: completionHandler)
   }`,
   },
 ];

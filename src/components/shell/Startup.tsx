@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { hide } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { useDisputesQuery } from '@/hooks/queries/useDisputes';
 import { useSettingsQuery } from '@/hooks/queries/useSettings';
@@ -8,8 +8,6 @@ import { useServices } from '@/services/services';
 import { useTheme } from '@/theme/theme';
 import { ReadFailure } from '../common/ReadFailure';
 import { Column } from '../ui/Layout';
-
-bestEffort(preventAutoHideAsync(), 'Holding the splash screen');
 
 /** Holds the splash screen until the store has opened, and says so if it can't. */
 export function Startup({ children }: { children: ReactNode }): ReactNode {

@@ -89,14 +89,12 @@ test('Android forgets a quick action from Recents, and passes on a new one in ev
 });
 
 test('iOS uses scenes, and hands on the quick action that starts one', () => {
-  const [, name] = read('ios/NoiseLog/Info.plist').match(
-    /UIApplicationSceneManifest[^]*UISceneConfigurationName<\/key>\s*<string>(.+)<[^]*EXExpoAppSceneDelegate/,
+  expect(read('ios/NoiseLog/Info.plist')).toMatch(
+    /UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/,
   );
-  const delegate = read('ios/NoiseLog/AppDelegate.swift');
-  expect(delegate).toMatch(
-    /import ExpoQuickActions[^]*ExpoReactNativeFactoryProvider[^]*configurationForConnecting[^]*options\.shortcutItem/,
+  expect(read('ios/NoiseLog/AppDelegate.swift')).toMatch(
+    /import ExpoQuickActions[^]*ExpoReactNativeFactoryProvider[^]*performActionFor[^]*\[\.shortcutItem: shortcutItem\][^]*super\.application\(application, performActionFor/,
   );
-  expect(delegate).toContain(`UISceneConfiguration(name: "${name}"`);
 });
 
 test.each([[APP_DELEGATE_PATCHES], [MAIN_ACTIVITY_PATCHES]])(
