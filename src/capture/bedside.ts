@@ -19,6 +19,8 @@ export const BEDSIDE_HOURS = 10;
 const RETRY_MS = 3000;
 /** A call can turn the stream to zeros for good, so a long silence gets a fresh one too. */
 const RETRY_SILENCE_MS = 60_000;
+/** Nothing buzzes, so people tap again to make sure. With no new noise, that is no new event. */
+const REPEAT_MS = 3000;
 /** The newest sound may still be held back in the meter. */
 const METER_DELAY_MS = 500;
 
@@ -60,10 +62,13 @@ export function tapBedside(
   eventId: string,
   now: Moment,
 ): CaptureState {
-  const lastEndMs = endOf(state.receipts.at(-1), now);
+  const last = state.receipts.at(-1);
+  const lastEndMs = endOf(last, now);
   if (bedside.following || lastEndMs > now.monoMs) return state;
 
   const noise = lookBack(bedside.blocks, now.monoMs, lastEndMs);
+  const isRepeat = last && Math.abs(now.wallMs - last.loggedMs) < REPEAT_MS;
+  if (isRepeat && noise?.loudDb === null) return state;
   const { startMs = now.monoMs, endMs = now.monoMs, levels = NO_LEVELS } = noise ?? {};
   const reading = readingOf(endMs - startMs, levels, bedside);
   const event = capturedEvent(eventId, bedside, now.wallMs - (now.monoMs - startMs), reading, now);

@@ -23,6 +23,9 @@ const SILENT_MS: Partial<Record<Microphone['status'], number>> = {
 /** Android gives the prompt's answer just before it brings the app back to the front. */
 const RETURN_MS = 2000;
 
+/** After this long at the prompt the person was not timing a noise, so the clock starts again. */
+const PROMPT_MS = 30_000;
+
 type End = 'stopped' | 'limit' | 'left';
 
 export function endMeasuring(
@@ -84,14 +87,17 @@ export function reduceMicrophone(
   });
 
   switch (action.type) {
-    case 'answered':
+    case 'answered': {
+      const started = now.monoMs - current.started.monoMs > PROMPT_MS ? now : current.started;
       return action.access === 'granted'
-        ? { ...state, measurement: withStatus('opening') }
+        ? { ...state, measurement: { ...withStatus('opening'), started } }
         : {
             ...state,
-            measurement: current.status === 'calibrating' ? IDLE : withStatus('denied'),
+            measurement:
+              current.status === 'calibrating' ? IDLE : { ...withStatus('denied'), started },
             trouble: 'denied',
           };
+    }
 
     case 'sample': {
       if (!Number.isFinite(action.levelDbfs)) return state;

@@ -119,7 +119,7 @@ test('a second tap does not log the tail that rounding left out of the first', a
   const events = await night(async (rig) => {
     for (const sound of [
       [...steady(35, 20), ...steady(60, 2.9), ...steady(35, 4)],
-      steady(35, 1),
+      steady(35, 3),
     ]) {
       await rig.hear(sound);
       capture.tapBedside();
@@ -148,4 +148,15 @@ test('forty minutes of thuds with 16 late taps are one episode, at the thuds’ 
   expect(episodesOf(events)).toMatchObject([
     { spanSec: 2401, events: Array(16).fill({ peakDb: 68 }) },
   ]);
+});
+
+test('tapping again to make sure does not log the quiet room', async () => {
+  const events = await night(async (rig) => {
+    await rig.hear([...steady(35, 20), ...THUD, ...steady(35, 5)]);
+    for (let taps = 0; taps < 3; taps++) {
+      capture.tapBedside();
+      await rig.hear(steady(35, 1.2));
+    }
+  });
+  expect(events).toMatchObject([{ peakDb: 68 }]);
 });

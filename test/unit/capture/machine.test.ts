@@ -95,3 +95,15 @@ test('each measurement gives exactly one event, and the microphone always ends r
     }),
     { numRuns: Number(process.env.RUNS ?? 300) },
   ));
+
+test('minutes spent away from the permission prompt are not measured noise', async () => {
+  const rig = captureRig();
+  capture.start(TARGET);
+  await rig.wait(120_000);
+  await rig.answer();
+  await rig.hear(Array(30).fill(60));
+  capture.stop();
+  await rig.wait();
+  rig.stop();
+  expect([...rig.events.values()]).toMatchObject([{ durationSec: 3, peakDb: 60 }]);
+});
