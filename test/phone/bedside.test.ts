@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { hear, launch, see, settle, tap, wait } from './support/app';
+import { hear, launch, quickAction, see, settle, tap, wait } from './support/app';
 import { expoModules, isMicrophoneOn, phone, setAppState } from './support/natives';
 
 async function begin() {
@@ -86,8 +86,7 @@ test('Undo removes a noise that is still being followed, for good', async () => 
 
 test('its quick action works from any screen, and the system’s Back ends it', async () => {
   await launch({ url: '/steps' });
-  await act(async () => expoModules.ExpoQuickActions.emit('onQuickAction', { id: 'bedside' }));
-  await settle();
+  await quickAction('bedside');
   expect([isMicrophoneOn(), phone.wakeLocks.size]).toEqual([true, 1]);
   see('Log this noise');
   await act(async () => router.back());
@@ -99,4 +98,20 @@ test('its quick action also works as the app launches', async () => {
   await launch();
   see('Log this noise');
   expect(isMicrophoneOn()).toBe(true);
+});
+
+test('ending it above a half-filled form asks about the form', async () => {
+  await launch({ url: '/events/new' });
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Memo'), 'half'));
+  await quickAction('bedside');
+  await tap('End bedside mode');
+  expect(screen).toHavePathname('/events/new');
+  see('Discard your changes?');
+});
+
+test('ending it leads to Record, wherever it began', async () => {
+  await launch({ url: '/steps' });
+  await quickAction('bedside');
+  await tap('End bedside mode');
+  expect(screen).toHavePathname('/record');
 });

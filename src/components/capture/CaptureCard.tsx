@@ -11,9 +11,10 @@ import { Column, Row } from '../ui/Layout';
 import { useIsTallScreen } from '../ui/useIsTallScreen';
 import { CaptureButton } from './CaptureButton';
 import { CaptureNotices } from './CaptureNotices';
+import type { OpensEpisode } from './IdleReadout';
 import { Readout } from './Readout';
 
-export function CaptureCard(): ReactNode {
+export function CaptureCard(props: OpensEpisode): ReactNode {
   const { t } = useWording();
   const target = useCaptureTarget();
   const isMeasuring = useMeasuring(() => true) ?? false;
@@ -33,7 +34,7 @@ export function CaptureCard(): ReactNode {
       >
         <CaptureNotices />
         <Column gap="xs" style={styles.readout}>
-          <Readout />
+          <Readout {...props} />
         </Column>
         {!isMeasuring && <BackupReminder />}
       </ScrollView>

@@ -1,13 +1,13 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CaptureState, Notice, Receipt } from '@/capture/state';
+import type { NoiseEvent } from '@/domain/event';
 import { clockOf, toTimestamp } from '@/domain/localTime';
-import { useLatestEpisode } from '@/hooks/queries/useLatestEpisode';
+import { useEpisode } from '@/hooks/queries/useEpisode';
 import { useThisHour } from '@/hooks/useToday';
 import { useWording } from '@/hooks/useWording';
 import type { Wording } from '@/i18n/wording';
 import { capture, useCaptureStore, useOpenDraft } from '@/stores/capture.store';
-import { EpisodeSheet } from '../timeline/EpisodeSheet';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
@@ -31,18 +31,25 @@ function noticeText(notice: Notice, { t }: Wording): string {
   return t(`bedside.ended.${notice.reason}`, { time: clockOf(toTimestamp(notice.sinceMs)) });
 }
 
+export interface OpensEpisode {
+  /** Opens the details of that event's episode. */
+  onOpenEpisode: (event?: NoiseEvent) => void;
+}
+
 /** What has just happened, and the latest episode. */
-export function IdleReadout({ disputeId }: { disputeId: string }): ReactNode {
+export function IdleReadout({
+  disputeId,
+  onOpenEpisode,
+}: OpensEpisode & { disputeId: string }): ReactNode {
   const words = useWording();
   const { t } = words;
   const isTall = useIsTallScreen();
   const now = useThisHour();
-  const episode = useLatestEpisode(disputeId);
+  const episode = useEpisode(disputeId);
   const receipt = useCaptureStore((state) => storedReceipt(state, disputeId));
   const notice = useCaptureStore(({ notice: last }) =>
     last?.kind === 'limit' && last.disputeId !== disputeId ? null : last,
   );
-  const [isDetailing, setDetailing] = useState(false);
 
   // The sheet says all this itself.
   if (useOpenDraft()) return null;
@@ -50,7 +57,9 @@ export function IdleReadout({ disputeId }: { disputeId: string }): ReactNode {
   const isAlone = episode?.events.length === 1;
   const lacksDetails = receipt || episode?.events.some(({ type }) => type === null);
   const addDetails = (): void =>
-    receipt && isAlone ? capture.openDraft(disputeId, receipt.event.id) : setDetailing(true);
+    receipt && isAlone
+      ? capture.openDraft(disputeId, receipt.event.id)
+      : onOpenEpisode(episode?.events[0]);
 
   return (
     <>
@@ -98,9 +107,6 @@ export function IdleReadout({ disputeId }: { disputeId: string }): ReactNode {
           />
         )}
       </Row>
-      {isDetailing && episode && (
-        <EpisodeSheet episode={episode} onClose={() => setDetailing(false)} />
-      )}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { DisputeSwitcher } from '../disputes/DisputeSwitcher';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { IdleReadout } from './IdleReadout';
+import { IdleReadout, type OpensEpisode } from './IdleReadout';
 import { MeasuringReadout } from './MeasuringReadout';
 
 function DisputePrompt(): ReactNode {
@@ -26,13 +26,13 @@ function DisputePrompt(): ReactNode {
 }
 
 /** What stands above the button: the measurement, the latest noise, or why there can be neither. */
-export function Readout(): ReactNode {
+export function Readout(props: OpensEpisode): ReactNode {
   const target = useCaptureTarget();
   const status = useCaptureStore(({ measurement }) => measurement.status);
   if (status === 'bedside') return null;
   if (status === 'measuring') return <MeasuringReadout />;
   return target ? (
-    <IdleReadout key={target.disputeId} disputeId={target.disputeId} />
+    <IdleReadout key={target.disputeId} disputeId={target.disputeId} {...props} />
   ) : (
     <DisputePrompt />
   );

@@ -43,11 +43,12 @@ function helpFor({ events }: Episode, words: Wording): string | undefined {
 interface EpisodeSheetProps {
   /** Of the selected dispute. */
   episode: Episode;
+  isHidden?: boolean;
   onClose: () => void;
 }
 
 /** Details for all of an episode's events at once. */
-export function EpisodeSheet({ episode, onClose }: EpisodeSheetProps): ReactNode {
+export function EpisodeSheet({ episode, isHidden, onClose }: EpisodeSheetProps): ReactNode {
   const words = useWording();
   const { t } = words;
   const takesNewEvents = useActiveDispute()?.status === 'active';
@@ -98,6 +99,7 @@ export function EpisodeSheet({ episode, onClose }: EpisodeSheetProps): ReactNode
     <Sheet
       title={t('timeline.episode.title')}
       onDismiss={leave}
+      onHidden={isHidden ? stay : undefined}
       above={dialog}
       actions={[
         { title: t('action.cancel'), variant: 'secondary', onPress: leave },

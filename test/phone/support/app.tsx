@@ -8,7 +8,7 @@ import { resetStores } from '@/stores/resetStores';
 import { aDispute, DISPUTE_ID } from '../../support/builders';
 import { memoryRepository } from '../../support/memoryRepository';
 import { tone } from '../../support/sound';
-import { phone } from './natives';
+import { expoModules, phone } from './natives';
 
 export const SET_UP = {
   disclaimerAcceptedAt: '2026-03-01T09:00:00+09:00',
@@ -54,6 +54,11 @@ export async function tap(name, pageY?) {
   for (const { props } of screen.UNSAFE_queryAllByType(Modal)) {
     if (Platform.OS === 'ios' && !props.visible) props.onDismiss?.();
   }
+  await settle();
+}
+
+export async function quickAction(id) {
+  await act(async () => expoModules.ExpoQuickActions.emit('onQuickAction', { id }));
   await settle();
 }
 
