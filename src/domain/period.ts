@@ -44,7 +44,7 @@ export function resolvePeriod(choice: PeriodChoice, context: PeriodContext): Per
   const [firstEvent, lastEvent] = [log.events.at(0), log.events.at(-1)].map(
     (event) => event && dateOf(event.startedAt),
   );
-  const firstDay = earlierOf(earlierOf(dispute.startDate, today), firstEvent);
+  const firstDay = earlierOf(earlierOf(dispute.startDate, today), log.since ?? firstEvent);
   const lastDay = laterOf(today, lastEvent);
   const lastRecord = laterOf(laterOf(firstDay, lastEvent), steps.at(-1)?.date);
   const disputeEnd = dispute.status === 'closed' ? earlierOf(lastRecord, lastDay) : lastDay;

@@ -1,8 +1,8 @@
 import { analyse } from '@/domain/analysis';
-import { isInOrder, laterOf } from '@/domain/period';
+import { holdsDate, laterOf } from '@/domain/period';
 import type { Step } from '@/domain/step';
 import { wordingFor, type Wording } from '@/i18n/wording';
-import { factsOf, factText, unreadableNote, type FactKey } from './facts';
+import { factsOf, factText, missingNote, type FactKey } from './facts';
 import type { Report } from './model';
 
 /** What the center's measurement application asks, in its order. */
@@ -23,7 +23,7 @@ export function applicationAnswers(
   const words = wordingFor(report.language);
   const { from, to } = report.period;
   const visit = steps.filter(({ kind }) => kind === 'visit').at(-1);
-  const period = { from: laterOf(from, visit?.date), to };
+  const period = { from: visit ? laterOf(visit.date, report.allDates.from) : from, to };
   const sinceVisit = { ...report, ...analyse(report.events, period) };
 
   const facts = (of: Report, keys: FactKey[]): string[] => factsOf(of, words, keys).map(factText);
@@ -31,11 +31,11 @@ export function applicationAnswers(
   const since = lines(
     ...facts(sinceVisit, ['period', 'days', 'count']),
     ...(sinceVisit.figures.count > 0 ? facts(sinceVisit, ['duration', 'woken']) : []),
-    unreadableNote(report, words),
+    missingNote(report, words),
   );
   return {
     visit: visit ? words.date(visit.date) : '',
-    since: isInOrder(period) ? since : '',
+    since: holdsDate(report.period, period.from) ? since : '',
     source: lines(...facts(report, ['source', 'types', 'room'])),
     hours: lines(busyHours(report, words), ...facts(report, ['night'])),
   };

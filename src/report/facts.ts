@@ -90,5 +90,7 @@ export const stepTitle = ({ number, date, kind }: ReportStep, words: Wording): s
   `${number}. ${words.date(date)} · ${words.terms.step[kind]}`;
 
 /** Says that the totals may be too low, if they may. */
-export const unreadableNote = ({ unreadable }: Report, { t }: Wording): string | null =>
-  unreadable > 0 ? t('document.unreadable', { count: unreadable }) : null;
+export function missingNote({ unreadable, awaitsRestore }: Report, { t }: Wording): string | null {
+  if (unreadable > 0) return t('document.unreadable', { count: unreadable });
+  return awaitsRestore ? t('document.mayBeMissing') : null;
+}

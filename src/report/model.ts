@@ -4,7 +4,7 @@ import type { Dispute } from '@/domain/dispute';
 import type { NoiseEvent } from '@/domain/event';
 import type { DateKey } from '@/domain/localTime';
 import { eventsIn } from '@/domain/log';
-import type { Period } from '@/domain/period';
+import { overlapOf, type Period } from '@/domain/period';
 import type { Language } from '@/domain/settings';
 import type { Step } from '@/domain/step';
 import { wordingFor } from '@/i18n/wording';
@@ -23,6 +23,10 @@ interface ReportOptions {
   generatedOn: DateKey;
   /** How many stored events could not be read. Their dates are unknown. */
   unreadable: number;
+  /** Records may be missing until a restore is made or finished. */
+  awaitsRestore: boolean;
+  /** The dates that the dispute has run. Others would read as quiet days. */
+  allDates: Period;
 }
 
 interface EventChoice {
@@ -72,18 +76,19 @@ export function analyseTicked({ events, period, excludedEventIds }: EventChoice)
 
 /** It makes no pass over the log, so a change of options is cheap. */
 export function reportOf(ticked: TickedEvents, setup: ReportSetup): Report {
-  const { dispute, includeMemos, sender, language, layout, generatedOn, unreadable } = setup;
+  const { dispute, includeMemos, sender, language, layout, generatedOn } = setup;
+  const { unreadable, awaitsRestore, allDates } = setup;
   const { events, period } = ticked;
   const steps = setup.includeSteps ? setup.steps.filter(({ date }) => date <= period.to) : [];
   return {
     ...ticked,
-    ...{ includeMemos, sender, language, layout, generatedOn, unreadable },
+    ...{ includeMemos, sender, language, layout, generatedOn, unreadable, awaitsRestore, allDates },
     sourceDescription: dispute.sourceDescription,
     request: dispute.request || wordingFor(language).t('document.summary.request'),
     steps: steps.map((step, index) => ({
       ...step,
       number: index + 1,
-      change: changeAround(step.date, events, period),
+      change: changeAround(step.date, events, overlapOf(period, allDates)),
     })),
   };
 }

@@ -6,7 +6,7 @@ import {
   oneLine,
   stepTitle,
   SUBJECT_FACTS,
-  unreadableNote,
+  missingNote,
   type FactKey,
 } from './facts';
 import type { Report } from './model';
@@ -40,7 +40,7 @@ export function summaryText(report: Report): string {
     factsOf(report, words, FACTS)
       .map((fact) => `- ${factText(fact)}`)
       .join('\n'),
-    unreadableNote(report, words),
+    missingNote(report, words),
     pattern && words.sentence(pattern),
     report.steps.length > 0 && stepsText(report, words),
     report.request,

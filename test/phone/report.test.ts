@@ -70,3 +70,27 @@ test('a log that is only partly read makes no report', async () => {
   for (const name of ['Create PDF', 'Copy summary', 'Export CSV', 'Share page one only'])
     expect(screen.getByLabelText(name)).toBeDisabled();
 });
+
+test('after an unfinished restore, a report says that its totals may be too low', async () => {
+  const repository = storeWith((log) => log);
+  await repository.saveSettings({ unfinishedRestores: ['2026-03-01T09:00:00+09:00'] });
+  await launch({ repository });
+  await openReport();
+  await tap('Create PDF');
+  see('Some records may be missing, so the totals may be too low.');
+});
+
+test('a noise logged while the log is being read is in the report', async () => {
+  let finish;
+  const slowly = (log, window) =>
+    window
+      ? { ...log, since: '2026-02-01' }
+      : new Promise((resolve) => (finish = () => resolve(log)));
+  await launch({ repository: storeWith(slowly) });
+  await openReport();
+  await tap('Record');
+  await tap('Just heard it');
+  finish();
+  await openReport();
+  see(/^7 events · /);
+});

@@ -61,6 +61,8 @@ export const aReport = ({ events = [anEvent()], ...fields }: Partial<ReportReque
     includeSteps: true,
     sender: {},
     unreadable: 0,
+    awaitsRestore: false,
+    allDates: { from: '2026-01-01', to: '2026-12-31' },
     language: 'en',
     layout: 'full',
     generatedOn: '2026-04-01',

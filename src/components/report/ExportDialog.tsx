@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { MakeFiles } from '@/hooks/useShareFlow';
 import { useWording } from '@/hooks/useWording';
 import { writeCsv } from '@/report/csv';
-import { unreadableNote } from '@/report/facts';
+import { missingNote } from '@/report/facts';
 import type { Report } from '@/report/model';
 import { printReport } from '@/report/pdf/printReport';
 import { useServices } from '@/services/services';
@@ -24,7 +24,7 @@ interface ExportDialogProps extends ReportExport {
 export function ExportDialog({ format, report, ...dialog }: ExportDialogProps): ReactNode {
   const words = useWording();
   const { printer, files } = useServices();
-  const missing = unreadableNote(report, words);
+  const missing = missingNote(report, words);
   const make: MakeFiles = async (job) =>
     format === 'pdf' ? printReport(report, printer, job) : [await writeCsv(report, files, job)];
   return (

@@ -17,9 +17,7 @@ export function PreviewIntro({ report }: { report: Report }): ReactNode {
       return value ? { label: t(`document.diary.${field}`), value } : [];
     }),
     ...factsOf(report, words, ['source', 'reporter', 'days', 'episodes']),
-    ...(report.layout === 'diary'
-      ? []
-      : [{ label: t('document.summary.requestTitle'), value: report.request }]),
+    { label: t('document.summary.requestTitle'), value: report.request },
   ];
   return (
     <Column gap="sm">

@@ -12,6 +12,7 @@ import {
 import { readSender } from '@/report/sender';
 import { useReportChoice, useReportStore } from '@/stores/report.store';
 import type { DisputeRecords } from '../queries/useDisputeRecords';
+import { useDisputes } from '../queries/useDisputes';
 import { useSettings } from '../queries/useSettings';
 import { useAfterPaint } from '../useAfterPaint';
 import { usePeriod } from '../usePeriod';
@@ -41,6 +42,9 @@ export function useReport(records: DisputeRecords): ReportFlow {
   const settings = useSettings();
   const generatedOn = useToday();
   const { period, isLoaded } = usePeriod(choice, records);
+  const { period: allDates } = usePeriod({ kind: 'all' }, records);
+  const { salvagedIds = [] } = useDisputes();
+  const awaitsRestore = settings.unfinishedRestores.length > 0 || salvagedIds.includes(id);
 
   const { sender, tooLong } = useMemo(
     () => readSender({ ...settings, ...typed }, layout === 'diary'),
@@ -57,9 +61,19 @@ export function useReport(records: DisputeRecords): ReportFlow {
       unreadable: records.log.unreadable,
       language: settings.reportLanguage ?? appLanguage,
       includeMemos: settings.includeMemosDefault,
-      ...{ layout, includeSteps, sender, generatedOn },
+      ...{ layout, includeSteps, sender, generatedOn, allDates, awaitsRestore },
     }),
-    [records, settings, appLanguage, layout, includeSteps, sender, generatedOn],
+    [
+      records,
+      settings,
+      appLanguage,
+      layout,
+      includeSteps,
+      sender,
+      generatedOn,
+      allDates,
+      awaitsRestore,
+    ],
   );
 
   // A tick or a chip shows at once; the totals follow.

@@ -40,6 +40,7 @@ export const document = {
   unreadable:
     '{{count, number}} records could not be read and are left out, so the totals may be too low.',
   unreadable_one: '1 record could not be read and is left out, so the totals may be too low.',
+  mayBeMissing: 'Some records may be missing, so the totals may be too low.',
   summary: {
     title: 'Summary',
     method:

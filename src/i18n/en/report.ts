@@ -113,7 +113,7 @@ export const application = {
   },
   missing: {
     visit: 'No visit is noted yet. Add it under Steps taken.',
-    since: 'The period ends before the visit. Choose a later one.',
+    since: 'Choose a period that includes the visit, such as All.',
     source: 'Describe the source in the dispute, or give some events a type.',
     hours: 'There are no events to tell it from.',
   },

@@ -41,6 +41,7 @@ export const document: Translation<typeof english> = {
   },
   unreadable:
     '기록 {{count, number}}건은 읽을 수 없어 빠졌습니다. 합계가 실제보다 적을 수 있습니다.',
+  mayBeMissing: '일부 기록이 빠졌을 수 있어, 합계가 실제보다 적을 수 있습니다.',
   summary: {
     title: '요약',
     method:

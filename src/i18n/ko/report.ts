@@ -115,7 +115,7 @@ export const application: Translation<typeof en.application> = {
   },
   missing: {
     visit: '적어 둔 방문 상담이 없습니다. 대응 경과에 추가해 주세요.',
-    since: '방문 상담 전에 끝나는 기간입니다. 그 이후 기간을 선택해 주세요.',
+    since: '‘전체’처럼 방문 상담일이 포함된 기간을 선택해 주세요.',
     source: '분쟁에 소음 발생 위치를 적거나, 기록에 소음 유형을 지정해 주세요.',
     hours: '시간대를 알 수 있는 기록이 없습니다.',
   },

@@ -1,6 +1,6 @@
 import { sumOf } from '@/domain/pattern';
 import type { Wording } from '@/i18n/wording';
-import { factsOf, factText, unreadableNote, type Fact } from '../facts';
+import { factsOf, factText, missingNote, type Fact } from '../facts';
 import type { Report } from '../model';
 import { join, markup, NOTHING, text, type Html } from './html';
 import { breakLines } from './lineBreaks';
@@ -75,4 +75,4 @@ export function documentTitle(report: Report, words: Wording): Block {
 }
 
 export const unreadableWarning = (report: Report, words: Wording): Block =>
-  paragraph(unreadableNote(report, words), bold);
+  paragraph(missingNote(report, words), bold);

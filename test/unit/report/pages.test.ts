@@ -117,3 +117,18 @@ test('the application’s answers count from the latest visit', () => {
   });
   expect(applicationAnswers(aReport({ events }), []).visit).toBe('');
 });
+
+test('a period that starts after the visit gives no answer for the noise since', () => {
+  const steps = [aStep({ date: '2026-02-10', kind: 'visit' })];
+  expect(applicationAnswers(aReport(), steps).since).toBe('');
+});
+
+test('in the weekday grid, more events are darker', async () => {
+  const events = [at('02T01:00:00'), ...[1, 2, 3, 4].map((minute) => at(`02T02:0${minute}:00`))];
+  const [, grid] = (await pagesOf({ events })).join('').split('Darker means more');
+  const [none, one, four] = grid
+    .match(/(?<=<rect[^>]*fill="#)\w+/g)
+    .map((fill) => parseInt(fill, 16));
+  expect(one).toBeLessThan(none);
+  expect(four).toBeLessThan(one);
+});

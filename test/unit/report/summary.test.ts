@@ -83,6 +83,13 @@ test('it says when records could not be read', () => {
   expect(summaryOf({ unreadable: 281 })).toContain('281 records could not be read');
 });
 
+test('days outside the dispute are on neither side of a step', () => {
+  const steps = [aStep({ date: '2026-03-15' })];
+  const summaryFrom = (from) => summaryOf({ steps, allDates: { from, to: '2026-03-25' } });
+  expect(summaryFrom('2026-03-07')).toMatch(/in the 8 days before, .* in the 10 days after/);
+  expect(summaryFrom('2026-03-13')).not.toContain('Events a day');
+});
+
 test('it has the person’s request, and steps only when they are included', () => {
   const request = {
     dispute: aDispute({ request: 'Please visit <after> 22:00.' }),
