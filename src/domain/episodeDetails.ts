@@ -50,7 +50,7 @@ export function changesTo(episode: Episode, details: EventDetails): FieldChange[
     const taken = episode.events.filter((event) => event[field] && event[field] !== value);
     return {
       field,
-      blank: isKeptOnce(field) ? blank.slice(0, 1) : blank,
+      blank: isKeptOnce(field) ? blank.slice(0, before[field] ? 0 : 1) : blank,
       // The sheet showed only the first memo.
       taken: field === 'memo' ? taken.slice(0, 1) : taken,
     };
@@ -68,8 +68,7 @@ export function withDetails(
   const changed = new Map<NoiseEvent, Partial<EventDetails>>();
   for (const { field, blank, taken } of changesTo(episode, details)) {
     const replaced = mode === 'replace' ? taken : [];
-    const filled = isKeptOnce(field) && replaced.length > 0 ? [] : blank;
-    for (const event of [...replaced, ...filled]) {
+    for (const event of [...replaced, ...blank]) {
       changed.set(event, { ...changed.get(event), [field]: details[field] });
     }
   }

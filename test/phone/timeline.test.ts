@@ -1,3 +1,4 @@
+import { screen } from 'expo-router/testing-library';
 import { launch, see, tap } from './support/app';
 import { pick } from './support/pickers';
 
@@ -13,4 +14,13 @@ test('the system’s pickers set a manual event’s start, and a future one is r
     { startedAt: expect.stringMatching(/^2026-03-10T23:50:00/) },
   ]);
   see('Tue, 10 Mar 2026');
+});
+
+test('Save after "Save and add another", with nothing entered, adds no second event', async () => {
+  const app = await launch({ url: '/events/new' });
+  await tap('Yesterday');
+  await tap('Save and add another');
+  await tap('Save');
+  expect(await app.events()).toHaveLength(1);
+  expect(screen).toHavePathname('/timeline');
 });

@@ -21,7 +21,7 @@ export function AddEvent({ dispute }: { dispute: Dispute }): ReactNode {
   const toast = useToast();
   const save = useSaveEvents();
   // One identity for the life of a form, so that a retry can't add a second event.
-  const [form, setForm] = useState(() => ({ id: uuid(), values: toFormValues() }));
+  const [form, setForm] = useState(() => ({ id: uuid(), values: toFormValues(), isFirst: true }));
   const [isDone, setDone] = useState(false);
 
   const add = (fields: EventFields, then: (added: NoiseEvent) => void): void => {
@@ -34,7 +34,10 @@ export function AddEvent({ dispute }: { dispute: Dispute }): ReactNode {
     save.mutate([added], { onSuccess });
   };
   const startAnother = (added: NoiseEvent): void =>
-    setForm({ id: uuid(), values: formValuesAfter(added) });
+    setForm({ id: uuid(), values: formValuesAfter(added), isFirst: false });
+  const finish = (): void => setDone(true);
+  // Untouched, a later form only repeats the event before it.
+  const isMeant = (isChanged: boolean): boolean => isChanged || form.isFirst;
 
   return (
     <EventForm
@@ -46,12 +49,12 @@ export function AddEvent({ dispute }: { dispute: Dispute }): ReactNode {
           title: t('event.addAnother'),
           variant: 'secondary',
           disabled: save.isPending,
-          onSubmit: (fields) => add(fields, startAnother),
+          onSubmit: (fields, isChanged) => isMeant(isChanged) && add(fields, startAnother),
         },
         {
           title: t('action.save'),
           disabled: save.isPending,
-          onSubmit: (fields) => add(fields, () => setDone(true)),
+          onSubmit: (fields, isChanged) => (isMeant(isChanged) ? add(fields, finish) : finish()),
         },
       ]}
       header={

@@ -89,3 +89,11 @@ describe('an episode that ends at 23:52:34', () => {
     expect(brokenContinuationRule(continuationTiming(episode, until))).toBe(rule);
   });
 });
+
+test('an edited memo never lands on another event', () => {
+  const [episode] = episodesOf(thuds(2, undefined, (index) => ({ memo: index ? 'old' : null })));
+  const memosAfter = (mode) =>
+    after(episode, { ...detailsOf(episode), memo: 'new' }, mode).map(({ memo }) => memo);
+  expect(memosAfter('fillBlanks')).toEqual([null, 'old']);
+  expect(memosAfter('replace')).toEqual([null, 'new']);
+});
