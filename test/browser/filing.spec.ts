@@ -78,13 +78,27 @@ test.describe(() => {
   });
 
   test('the preview scrolls on to its last event', async ({ app, page }) => {
-    await app.beginWith({ events: manyEvents(450, (index) => ({ type: index === 449 ? 'pet' : null })) });
+    await app.beginWith({
+      events: manyEvents(450, (index) => ({ type: index === 449 ? 'pet' : null })),
+    });
     await app.tab('report');
     await app.choose('All');
     await expect(async () => {
       await page.mouse.wheel(0, 20_000);
       await expect(app.role('checkbox', /Pet/)).toBeVisible({ timeout: 300 });
     }).toPass();
+  });
+
+  test('a toast that comes just as the last one goes is shown', async ({ app, page }) => {
+    await app.beginWith({ events: manyEvents(1) });
+    await app.tab('report');
+    await expect(app.button('Copy summary')).toBeEnabled();
+    await app.holdClock();
+    for (const shownMs of [2350, 1000]) {
+      await app.copiedSummary();
+      await page.clock.runFor(shownMs);
+    }
+    await app.see(app.t('report.copied'));
   });
 
   test('choices belong to one dispute', async ({ app }) => {

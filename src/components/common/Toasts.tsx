@@ -11,6 +11,8 @@ export function Toasts(): ReactNode {
     <View style={[StyleSheet.absoluteFill, styles.passThrough]}>
       <FlashMessage
         position={{ top, left: space.lg, right: space.lg }}
+        // A fade that is cut short would also take the next toast away.
+        animated={false}
         hideOnPress={false}
         style={[styles.toast, styles.passThrough]}
         titleStyle={typeScale.label}
