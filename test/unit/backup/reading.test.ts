@@ -68,6 +68,7 @@ test.each([
   ],
   ['Step 1 is invalid: its date is too far', holding({ steps: [aStep({ date: '9999-12-31' })] })],
   ['The backup is invalid: its date is too far', holding({ exportedAt: '0000-01-01T00:00Z' })],
+  ['but the event was not measured', withEvent({ source: 'manual' })],
   ['its average level is above its peak level', withEvent({ peakDb: 50, avgDb: 60 })],
 ])('a bad file is refused with "%s"', async (cause, contents) => {
   expect(await messageFor(aFile(contents))).toContain(cause);
