@@ -67,7 +67,7 @@ export async function tourFailedSave(app: App, look: Look) {
   await look('not-saved');
   await app.tap(t('action.discard'));
   await look('discard-event');
-  await app.tap(t('action.cancel'));
+  await app.tap(t('action.keepEditing'));
   await app.tap(t('sheet.later'));
   await look('put-aside');
 }
