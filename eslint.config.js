@@ -32,7 +32,7 @@ const zones = [
     target: 'src/components/ui',
     from: 'src',
     except: ['./components/ui', './theme'],
-    message: 'ui components know only the theme.',
+    message: 'Of our own code, ui components import only the theme.',
   },
 ];
 

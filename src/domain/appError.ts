@@ -17,7 +17,7 @@ export type ErrorCode =
   | 'copyFailed'
   | 'cancelled';
 
-/** A failure with a known cause. The catalogues word each code under `errors`. */
+/** A failure with a known cause. Each code has a message under `errors` in `src/i18n`. */
 export class AppError extends Error {
   readonly code: ErrorCode;
 

@@ -6,7 +6,7 @@ const DAYS_BEFORE_START = 365;
 /** Times are typed to the minute, so a noise that has just ended may seem to end a little later. */
 const END_ALLOWANCE_MS = 60_000;
 
-/** Each is worded under `invalid` in the catalogues. */
+/** Each has a message under `invalid` in `src/i18n`. */
 export type TimingRule = 'future' | 'tooEarly' | 'durationRange' | 'futureEnd';
 
 export interface TimingBounds {

@@ -9,7 +9,7 @@ export function describeError(error: unknown, { t }: Wording): string {
 
 const isRule = (message: string): message is keyof typeof invalid => message in invalid;
 
-/** Words the rule that a field broke. Schemas name the rule; the field knows its own limit. */
+/** The message for the rule that a field broke. Schemas name the rule; the field knows its own limit. */
 export function describeInvalid(
   error: { message?: string } | undefined,
   { t }: Wording,
