@@ -23,7 +23,7 @@ const config: ExpoConfig = {
   name: en.appName,
   slug: 'noise-log',
   scheme: 'noiselog',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -31,13 +31,13 @@ const config: ExpoConfig = {
   locales: { en: nativeStrings(en), ko: nativeStrings(ko) },
   ios: {
     bundleIdentifier: ID,
-    buildNumber: '1',
+    buildNumber: '2',
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true, LSApplicationQueriesSchemes: ['tel'] },
   },
   android: {
     package: ID,
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
