@@ -3,6 +3,9 @@ import { InvalidBackupError } from '@/backup/invalidBackup';
 import type { Job } from '@/lib/job';
 import { logError } from '@/lib/logError';
 
+/** Drawing the screen for every report of progress would take longer than the work. */
+const PROGRESS_STEPS = 20;
+
 export interface JobRunner {
   /** Null while nothing runs. */
   progress: number | null;
@@ -36,7 +39,7 @@ export function useJob(): JobRunner {
       setError(failure);
     };
     const onProgress = (fraction: number): void => {
-      if (!signal.aborted) setProgress(fraction);
+      if (!signal.aborted) setProgress(Math.floor(fraction * PROGRESS_STEPS) / PROGRESS_STEPS);
     };
     setError(undefined);
     setProgress(0);
