@@ -24,3 +24,13 @@ test('Save after "Save and add another", with nothing entered, adds no second ev
   expect(await app.events()).toHaveLength(1);
   expect(screen).toHavePathname('/timeline');
 });
+
+test('a hidden Timeline is not drawn again for a tap on Record, and catches up when shown', async () => {
+  await launch({ url: '/timeline' });
+  const rows = () => screen.queryAllByLabelText(/^\d\d:\d\d · once/, { hidden: true });
+  await tap('Record');
+  await tap('Just heard it');
+  expect(rows()).toHaveLength(0);
+  await tap('Timeline');
+  expect(rows()).toHaveLength(1);
+});

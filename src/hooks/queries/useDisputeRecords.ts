@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import type { Dispute } from '@/domain/dispute';
 import type { EventLog } from '@/domain/log';
@@ -40,7 +41,9 @@ export function useDisputeRecords(dispute: Dispute): {
     () => (log && steps ? { dispute, log, steps } : null),
     [dispute, log, steps],
   );
-  return { records: useAfterPaint(records, null), error: whole.error ?? first.error ?? error };
+  // A hidden tab waits until it is shown, or logging a noise would make each count the log again.
+  const shown = useAfterPaint(records, null, useIsFocused());
+  return { records: shown, error: whole.error ?? first.error ?? error };
 }
 
 /** Reads those 30 days while the person is still on Record. */
