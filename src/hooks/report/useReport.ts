@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { NoiseEvent } from '@/domain/event';
 import { eventsIn } from '@/domain/log';
 import { isInOrder } from '@/domain/period';
@@ -14,7 +14,7 @@ import { useReportChoice, useReportStore } from '@/stores/report.store';
 import type { DisputeRecords } from '../queries/useDisputeRecords';
 import { useDisputes } from '../queries/useDisputes';
 import { useSettings } from '../queries/useSettings';
-import { useAfterPaint } from '../useAfterPaint';
+import { useAfterPaint, useResultAfterPaint } from '../useAfterPaint';
 import { usePeriod } from '../usePeriod';
 import { useToday } from '../useToday';
 import { useWording } from '../useWording';
@@ -77,13 +77,13 @@ export function useReport(records: DisputeRecords): ReportFlow {
   );
 
   // A tick or a chip shows at once; the totals follow.
-  const [shownChoice, shownOptions] = useAfterPaint(
-    useMemo(
-      () => [isLoaded ? eventChoice : undefined, options] as const,
-      [isLoaded, eventChoice, options],
+  const [shownChoice, ticked] = useResultAfterPaint(
+    useCallback(
+      () => (isLoaded ? ([eventChoice, analyseTicked(eventChoice)] as const) : ([] as const)),
+      [isLoaded, eventChoice],
     ),
   );
-  const ticked = useMemo(() => shownChoice && analyseTicked(shownChoice), [shownChoice]);
+  const shownOptions = useAfterPaint(options);
   const report = useMemo(() => ticked && reportOf(ticked, shownOptions), [ticked, shownOptions]);
   const { events: log, period: dates } = shownChoice ?? {};
   const events = useMemo(() => (log && dates ? eventsIn(log, dates) : []), [log, dates]);
