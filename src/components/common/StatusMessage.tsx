@@ -35,7 +35,11 @@ export function StatusMessage({
       <Text color="secondary" centered>
         {help}
       </Text>
-      {action && <Button variant="secondary" {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button variant="secondary" {...action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -58,4 +62,5 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.lg,
   },
+  action: { minWidth: '50%' },
 });

@@ -8,7 +8,7 @@ export const action: Translation<typeof en.action> = {
   done: '완료',
   back: '뒤로',
   delete: '삭제',
-  discard: '저장 안 함',
+  discard: '버리기',
   retry: '다시 시도',
   keepEditing: '계속 작성',
 };
