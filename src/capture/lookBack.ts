@@ -28,7 +28,7 @@ export interface Noise {
 
 /** Adds a block, and lets go of those over a minute old. */
 export function withBlock(blocks: readonly Block[], block: Block): Block[] {
-  const all = [...blocks, block];
+  const all = blocks.concat(block);
   return all.slice(all.findIndex(({ startMs }) => startMs > block.startMs - HELD_MS));
 }
 
