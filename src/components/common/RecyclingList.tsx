@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { SteppedScrollView } from './SteppedScrollView';
 
 // Left on, a new top row would stay hidden above the visible ones.
 const FOLLOW_TOP = { disabled: true };
@@ -21,6 +22,7 @@ export function RecyclingList<Row>(
   return (
     <FlashList
       CellRendererComponent={Cell}
+      renderScrollComponent={SteppedScrollView}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={FOLLOW_TOP}
       keyboardShouldPersistTaps="handled"

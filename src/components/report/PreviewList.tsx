@@ -50,7 +50,7 @@ export function PreviewList({ ref, events, report, header }: PreviewListProps): 
       renderItem={renderRow}
       ref={ref}
       ListHeaderComponent={header}
-      renderScrollComponent={FormScrollView}
+      overrideProps={{ scrollView: FormScrollView }}
       contentContainerStyle={styles.content}
     />
   );

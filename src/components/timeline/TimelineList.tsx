@@ -25,7 +25,6 @@ import { DayHeading } from './DayHeading';
 import { EpisodeHeading } from './EpisodeHeading';
 import { EventRow } from './EventRow';
 import { PinnedDay, type PinnedDayRef } from './PinnedDay';
-import { SteppedScrollView } from './SteppedScrollView';
 
 /** A saved row stops this far down the screen, clear of the date's heading and the toast. */
 const SAVED_ROW_POSITION = 0.4;
@@ -132,7 +131,6 @@ export const TimelineList = memo(function TimelineList(props: TimelineListProps)
         getItemType={(row) => kindOf(row, rows)}
         ref={list}
         data={rows.rows}
-        renderScrollComponent={SteppedScrollView}
         overrideProps={{ onOffset: pinDay, initialDrawBatchSize: FIRST_ROWS }}
         onCommitLayoutEffect={pinDay}
         renderItem={renderRow}

@@ -1,10 +1,12 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, type ComponentType, type ReactNode } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
 /** About two rows, and well inside the margin of rows that the list keeps mounted. */
 const STEP = 80;
 
 interface SteppedScrollViewProps extends ScrollViewProps {
+  /** What does the scrolling, if not a plain ScrollView. */
+  scrollView?: ComponentType<ScrollViewProps>;
   /** Called for each move, however small. */
   onOffset?: (offset: number) => void;
 }
@@ -14,13 +16,14 @@ interface SteppedScrollViewProps extends ScrollViewProps {
  * enters or leaves, which with short rows is nearly every frame, and costs more than the rows do.
  */
 export function SteppedScrollView({
+  scrollView: View = ScrollView,
   onScroll,
   onOffset,
   ...props
 }: SteppedScrollViewProps): ReactNode {
   const reported = useRef(0);
   return (
-    <ScrollView
+    <View
       {...props}
       scrollEventThrottle={1}
       onScroll={(event) => {
