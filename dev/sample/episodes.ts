@@ -103,11 +103,13 @@ export function sampleEpisodes(
   };
 
   // Last night's runs past midnight, and still waits for its details.
-  const lastNight = left > 0 && add(midnightOf(dates[dates.length - 1]) - 20 * MINUTE_MS, 12, false);
+  const lastNight =
+    left > 0 && add(midnightOf(dates[dates.length - 1]) - 20 * MINUTE_MS, 12, false);
   if (lastNight) lastNight.isDescribed = false;
 
   for (let tries = 0; left > 0;) {
-    const hour = midnights[random.below(midnights.length)] + random.weighted(HOUR_WEIGHTS) * HOUR_MS;
+    const hour =
+      midnights[random.below(midnights.length)] + random.weighted(HOUR_WEIGHTS) * HOUR_MS;
     const size = 1 + random.weighted(SIZE_WEIGHTS);
     tries = add(hour + random.below(HOUR_MS), size, tries >= MAX_TRIES) ? 0 : tries + 1;
   }

@@ -186,7 +186,10 @@ test('the date of the rows in view stays at the top', async ({ app, page }) => {
   await app.beginWith({ events: manyEvents(60, (index) => ({ startedAt: startedAt(index) })) });
   await app.tab('timeline');
   await app.rows().first().hover();
-  for (const [distance, date] of [[700, 'Tue, 17 Mar 2026'], [1200, 'Mon, 16 Mar 2026']]) {
+  for (const [distance, date] of [
+    [700, 'Tue, 17 Mar 2026'],
+    [1200, 'Mon, 16 Mar 2026'],
+  ]) {
     await page.mouse.wheel(0, distance);
     await expect(page.locator('[aria-hidden]').getByText(date)).toBeInViewport();
   }
