@@ -16,14 +16,14 @@ interface SteppedScrollViewProps extends ScrollViewProps {
  * enters or leaves, which with short rows is nearly every frame, and costs more than the rows do.
  */
 export function SteppedScrollView({
-  scrollView: View = ScrollView,
+  scrollView: InnerScrollView = ScrollView,
   onScroll,
   onOffset,
   ...props
 }: SteppedScrollViewProps): ReactNode {
   const reported = useRef(0);
   return (
-    <View
+    <InnerScrollView
       {...props}
       scrollEventThrottle={1}
       onScroll={(event) => {
